@@ -1,0 +1,43 @@
+import * as yup from 'yup';
+import bundledTable from '../data/gridIntensity.json';
+
+// A GridIntensityProvider is `{ requiresNetwork, getIntensity(zone, signal) }`.
+// `getIntensity` resolves to `{ zone, gPerKwh, year, source }`.
+
+export const MAX_CARBON_G_PER_KWH = 1500;
+
+const intensitySchema = yup.object({
+  zone: yup.string().required(),
+  gPerKwh: yup.number().required().min(0).max(MAX_CARBON_G_PER_KWH),
+  year: yup.number().required().integer(),
+  source: yup.string().required(),
+});
+
+function findIntensity(table, zone) {
+  const entry = table.zones.find(candidate => candidate.zone === zone);
+  return intensitySchema.validate(
+    { ...entry, source: table.source },
+    { stripUnknown: true },
+  );
+}
+
+export const bundledGridIntensityProvider = {
+  requiresNetwork: false,
+  getIntensity: zone => findIntensity(bundledTable, zone),
+};
+
+/** Reads a table in the shape of `gridIntensity.json`. The request does not reveal the zone. */
+export function createHttpGridIntensityProvider(tableUrl) {
+  return {
+    requiresNetwork: true,
+    async getIntensity(zone, signal) {
+      const response = await fetch(tableUrl, { signal });
+      if (!response.ok) {
+        throw new Error(
+          `Grid intensity request failed with HTTP status ${response.status}`,
+        );
+      }
+      return findIntensity(await response.json(), zone);
+    },
+  };
+}

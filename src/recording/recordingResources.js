@@ -1,0 +1,65 @@
+import { createLocationWatch } from './locationWatch';
+
+const TICK_INTERVAL_MILLIS = 1000;
+
+/** Owns what a recording holds on the phone: notification, timer and location watch. */
+export function createRecordingResources(
+  services,
+  { onFix, onTick, onSwitchChange },
+) {
+  const { appLifecycle, backgroundTimer, recordingNotification } = services;
+  const locationWatch = createLocationWatch(services, {
+    onFix,
+    onSwitchChange,
+  });
+  let stopTimer = null;
+
+  /** Neither platform lets a recording start in the background. */
+  async function waitUntilForeground() {
+    if (appLifecycle.isForeground()) {
+      return;
+    }
+    await new Promise(resolve => {
+      const unsubscribe = appLifecycle.subscribe(isForeground => {
+        if (isForeground) {
+          unsubscribe();
+          resolve();
+        }
+      });
+    });
+  }
+
+  /** Stops fixes and ticks. The notification, and so the Android service, stays. */
+  function suspendResources() {
+    locationWatch.stopWatch();
+    stopTimer?.();
+    stopTimer = null;
+  }
+
+  async function releaseResources() {
+    suspendResources();
+    await recordingNotification.hideNotification();
+  }
+
+  /** Acquires everything or, when any part fails, nothing. */
+  async function acquireResources(notificationContent) {
+    try {
+      await recordingNotification.showNotification(notificationContent);
+      stopTimer = backgroundTimer.startInterval(() => {
+        locationWatch.restartWatchIfSilent();
+        onTick();
+      }, TICK_INTERVAL_MILLIS);
+      locationWatch.startWatch();
+    } catch (error) {
+      await releaseResources();
+      throw error;
+    }
+  }
+
+  return {
+    waitUntilForeground,
+    acquireResources,
+    suspendResources,
+    releaseResources,
+  };
+}

@@ -1,0 +1,65 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const locationAccessSlice = createSlice({
+  name: 'locationAccess',
+  initialState: {
+    /** 'granted', 'requestable', 'approximate' or 'blocked'. Never stored. */
+    permission: 'requestable',
+    /** Only a running watch reveals this; no permission check reports it. */
+    isSwitchedOff: false,
+    isPreciseLocationRefused: false,
+  },
+  reducers: {
+    permissionChecked(state, { payload: permission }) {
+      // On Android only a request reports 'blocked'; a check says 'requestable'.
+      if (state.permission !== 'blocked' || permission !== 'requestable') {
+        state.permission = permission;
+      }
+    },
+    permissionAnswered(state, { payload: permission }) {
+      state.isPreciseLocationRefused =
+        state.permission === 'approximate' && permission === 'approximate';
+      state.permission = permission;
+    },
+    locationSwitchReported(state, { payload: { isSwitchedOff } }) {
+      state.isSwitchedOff = isSwitchedOff;
+    },
+  },
+});
+
+const { permissionChecked, permissionAnswered } = locationAccessSlice.actions;
+export const { locationSwitchReported } = locationAccessSlice.actions;
+
+/** The permission, or 'switchedOff' when it is granted but location is off. */
+export function selectLocationAccess(state) {
+  const { permission, isSwitchedOff } = state.locationAccess;
+  return permission === 'granted' && isSwitchedOff ? 'switchedOff' : permission;
+}
+
+/** Resolves to true when precise location is granted. */
+export function checkLocationPermission() {
+  return async (dispatch, _, { services }) => {
+    const permission = await services.locationPermission.checkStatus();
+    dispatch(permissionChecked(permission));
+    return permission === 'granted';
+  };
+}
+
+/** Shows the system prompt, or the system settings where no prompt can help. */
+export function requestLocationAccess() {
+  return async (dispatch, getState, { services: { locationPermission } }) => {
+    const access = selectLocationAccess(getState());
+    const { isPreciseLocationRefused } = getState().locationAccess;
+    if (access === 'switchedOff') {
+      await locationPermission.openLocationSettings();
+      dispatch(locationSwitchReported({ isSwitchedOff: false }));
+    } else if (
+      access === 'blocked' ||
+      (access === 'approximate' && isPreciseLocationRefused)
+    ) {
+      await locationPermission.openAppSettings();
+    } else {
+      dispatch(permissionAnswered(await locationPermission.requestAccess()));
+    }
+  };
+}
