@@ -1,0 +1,21 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { StyleSheet, View } from 'react-native';
+import { useIsForeground } from '../../hooks/useIsForeground';
+
+/**
+ * A Skia canvas behind its siblings. It unmounts in the background, because an
+ * iOS canvas can come back blank after a long time there.
+ */
+export function ForegroundCanvas({ width, height, children }) {
+  return (
+    useIsForeground() && (
+      <View style={styles.layer}>
+        <Canvas style={{ width, height }}>{children}</Canvas>
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+});

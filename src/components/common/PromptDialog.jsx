@@ -1,0 +1,78 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { IconTile } from './Icon';
+import { Typography } from './Typography';
+
+/** A dialog that is open while it is rendered. `children` are its fields and buttons. */
+export function PromptDialog({
+  icon,
+  title,
+  message,
+  isDismissable = true,
+  onDismiss,
+  children,
+}) {
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          entering={FadeIn.duration(150)}
+          style={styles.fill}
+        >
+          <Dialog
+            visible
+            dismissable={isDismissable}
+            dismissableBackButton
+            onDismiss={onDismiss}
+            style={styles.dialog}
+          >
+            <View style={styles.frame}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <View style={styles.heading}>
+                  {icon && <IconTile name={icon} />}
+                  <Typography role="heading" variant="barTitle" align="center">
+                    {title}
+                  </Typography>
+                  {message && (
+                    <Typography color="onSurfaceVariant" align="center">
+                      {message}
+                    </Typography>
+                  )}
+                </View>
+                {children}
+              </ScrollView>
+            </View>
+          </Dialog>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '94%',
+    borderRadius: 24,
+    marginHorizontal: 0,
+  },
+  // Dialog gives its first child a top margin.
+  frame: { marginTop: 0, flexShrink: 1 },
+  content: { padding: 24, gap: 16 },
+  heading: { alignItems: 'center', gap: 10 },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { Searchbar, useTheme } from 'react-native-paper';
+import { CARD_RADIUS, MIN_TOUCH_SIZE } from '../../config/theme';
+
+export function SearchField({ label, value, onChange }) {
+  const { colors } = useTheme();
+  return (
+    <Searchbar
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.onSurfaceVariant}
+      autoCorrect={false}
+      value={value}
+      onChangeText={onChange}
+      clearAccessibilityLabel="Clear search"
+      style={styles.field}
+      inputStyle={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { borderRadius: CARD_RADIUS },
+  input: { minHeight: MIN_TOUCH_SIZE },
+});
