@@ -13,6 +13,11 @@ export function isFixAccurate({ accuracyM }) {
   return accuracyM === null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M);
 }
 
+/** Rounded to 1 ms like `t`: in floating point, 16.1 - 6.1 exceeds 10. */
+export function computeIntervalS(fromPoint, toPoint) {
+  return roundToDecimals(toPoint.t - fromPoint.t, 3);
+}
+
 function hasTimeAndPosition({ t, lat, lon }) {
   return Number.isFinite(t) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
@@ -60,7 +65,7 @@ export function createFixFilter(firstSegmentIndex = 0) {
     if (!previousPoint) {
       return point.t >= segmentStartT;
     }
-    const intervalS = point.t - previousPoint.t;
+    const intervalS = computeIntervalS(previousPoint, point);
     const maxDistanceM = MAX_TRAVEL_SPEED_MS * intervalS + MAX_ACCURACY_M;
     return (
       intervalS >= 0 && computeDistanceM(previousPoint, point) <= maxDistanceM
@@ -95,7 +100,7 @@ export function createFixFilter(firstSegmentIndex = 0) {
     if (!previousPoint) {
       return acceptPoint(point);
     }
-    const intervalS = point.t - previousPoint.t;
+    const intervalS = computeIntervalS(previousPoint, point);
     if (intervalS > MAX_INTERVAL_S) {
       return acceptInNewSegment(point);
     }

@@ -1,4 +1,5 @@
 import { createAltitudeSmoother } from './altitudeSmoother';
+import { computeIntervalS } from './fixFilter';
 import { computeDistanceM } from './geodesy';
 import { clamp } from './numeric';
 import { createSpeedEstimator } from './speedEstimator';
@@ -114,7 +115,7 @@ export function createStepBuilder() {
       startSegment(point);
       return null;
     }
-    const durationS = point.t - startPoint.t;
+    const durationS = computeIntervalS(startPoint, point);
     return durationS > MAX_STEP_DURATION_S
       ? buildGapStep(startPoint, point, durationS)
       : buildMeasuredStep(point, durationS);
