@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand_navy">#002682</color>
+</resources>
