@@ -2,29 +2,43 @@ import Papa from 'papaparse';
 import { parseDecimal } from '../src/utils/decimalParser';
 
 const COLUMN_NAMES = ['t', 'lat', 'lon', 'speedMs', 'altM', 'accuracyM'];
+const HEADER_PATTERN = /\blat\b/i;
 const UNKNOWN_PATTERN = /^(|null|nan|na|n\/a)$/i;
 const EXPONENT_PATTERN = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
 
-/** Returns the rows that are not blank, as `{ cells, lineNumber }`. */
+/** Returns the header and the non-blank rows below it, as `{ cells, lineNumber }`. */
 function splitRows(text) {
+  const lines = text.split(/\r\n?|\n/);
+  // Loggers and spreadsheets may write a title above the header.
+  const headerIndex = Math.max(
+    lines.findIndex(line => HEADER_PATTERN.test(line)),
+    0,
+  );
+  const getLineNumber = rowIndex => headerIndex + rowIndex + 1;
   // Only the header shows the delimiter: data rows may hold decimal commas.
-  const [headerLine] = text.trimStart().split(/[\r\n]/, 1);
-  const { delimiter } = Papa.parse(headerLine).meta;
-  const { data, errors } = Papa.parse(text, { delimiter });
+  const { delimiter } = Papa.parse(lines[headerIndex]).meta;
+  const { data, errors } = Papa.parse(lines.slice(headerIndex).join('\n'), {
+    delimiter,
+  });
   if (errors.length > 0) {
-    throw new Error(`Line ${errors[0].row + 1}: ${errors[0].message}`);
+    const [{ row, message }] = errors;
+    throw new Error(`Line ${getLineNumber(row)}: ${message}`);
   }
   return data
-    .map((cells, index) => ({
+    .map((cells, rowIndex) => ({
       cells: cells.map(cell => cell.trim()),
-      lineNumber: index + 1,
+      lineNumber: getLineNumber(rowIndex),
     }))
     .filter(({ cells }) => cells.some(Boolean));
 }
 
+function normalizeColumnName(name) {
+  return name.toLowerCase().replace(/[\s_-]/g, '');
+}
+
 function findColumnIndex({ cells, lineNumber }, columnName) {
   const index = cells.findIndex(
-    cell => cell.toLowerCase() === columnName.toLowerCase(),
+    cell => normalizeColumnName(cell) === normalizeColumnName(columnName),
   );
   if (index < 0) {
     throw new Error(
