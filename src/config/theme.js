@@ -70,11 +70,12 @@ function createTheme(baseTheme, colors, inverseColors) {
 export const lightTheme = createTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
 export const darkTheme = createTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
 
-/** The theme of content that lies on the navy header. */
+/** The theme of content that lies on the navy header. Dialogs use its `screenTheme`. */
 export function createHeaderTheme(theme) {
   const { colors } = theme;
   return {
     ...theme,
+    screenTheme: theme,
     colors: {
       ...colors,
       surface: colors.headerSurface,
@@ -83,7 +84,6 @@ export function createHeaderTheme(theme) {
       onSurface: colors.onHeader,
       onSurfaceVariant: colors.onHeaderVariant,
       primary: colors.onHeader,
-      success: colors.accent,
       chartLine: colors.accent,
     },
   };

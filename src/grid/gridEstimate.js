@@ -1,13 +1,24 @@
 const LOOKUP_TIMEOUT_MILLIS = 8000;
 
+export async function needsConnection({ gridIntensityProvider, connectivity }) {
+  return gridIntensityProvider.requiresNetwork && connectivity.isOffline();
+}
+
+async function lookUpIntensity(zone, services, signal) {
+  if (await needsConnection(services)) {
+    return { status: 'offline' };
+  }
+  const intensity = await services.gridIntensityProvider.getIntensity(
+    zone,
+    signal,
+  );
+  return { status: 'ready', intensity };
+}
+
 /** Resolves to `{ status: 'ready', intensity }`, or to the status 'offline' or 'failed'. */
-export async function estimateGridIntensity(
-  zone,
-  { gridIntensityProvider, connectivity },
-) {
+export async function estimateGridIntensity(zone, services) {
   const abortController = new AbortController();
   let timeoutId;
-
   const timeout = new Promise(resolve => {
     timeoutId = setTimeout(
       () => resolve({ status: 'failed' }),
@@ -15,22 +26,11 @@ export async function estimateGridIntensity(
     );
   });
 
-  async function lookUpIntensity() {
-    if (
-      gridIntensityProvider.requiresNetwork &&
-      (await connectivity.isOffline())
-    ) {
-      return { status: 'offline' };
-    }
-    const intensity = await gridIntensityProvider.getIntensity(
-      zone,
-      abortController.signal,
-    );
-    return { status: 'ready', intensity };
-  }
-
   try {
-    return await Promise.race([lookUpIntensity(), timeout]);
+    return await Promise.race([
+      lookUpIntensity(zone, services, abortController.signal),
+      timeout,
+    ]);
   } catch {
     return { status: 'failed' };
   } finally {

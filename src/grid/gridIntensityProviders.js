@@ -1,14 +1,13 @@
 import * as yup from 'yup';
+import { CARBON_RULE } from '../config/inputRules';
 import bundledTable from '../data/gridIntensity.json';
 
 // A GridIntensityProvider is `{ requiresNetwork, getIntensity(zone, signal) }`.
 // `getIntensity` resolves to `{ zone, gPerKwh, year, source }`.
 
-export const MAX_CARBON_G_PER_KWH = 1500;
-
 const intensitySchema = yup.object({
   zone: yup.string().required(),
-  gPerKwh: yup.number().required().min(0).max(MAX_CARBON_G_PER_KWH),
+  gPerKwh: yup.number().required().min(CARBON_RULE.min).max(CARBON_RULE.max),
   year: yup.number().required().integer(),
   source: yup.string().required(),
 });

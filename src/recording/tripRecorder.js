@@ -144,10 +144,12 @@ export function createTripRecorder({
     }
   }
 
+  /** Resolves to true when the trip is being recorded afterwards. */
   const resumeRecording = serializeCommand(async () => {
     if (activeTrip && !isRecording() && (await prepareRecording())) {
       await beginRecording(activeTrip);
     }
+    return isRecording();
   });
 
   /** Resolves to the id of the saved trip, or null when none was in progress. */

@@ -1,7 +1,7 @@
 const MIN_STOP_DURATION_S = 3;
 const ELEVATION_HYSTERESIS_M = 5;
-const MIN_TRIP_DISTANCE_M = 100;
-const MIN_TRIP_DURATION_S = 30;
+export const MIN_TRIP_DISTANCE_M = 100;
+export const MIN_TRIP_DURATION_S = 30;
 
 /** Accumulates the totals that do not depend on the vehicle. */
 export function createMotionAccumulator() {

@@ -7,6 +7,13 @@ import { createTimestamp } from './tripTime';
 
 export const MAX_TRIP_NAME_LENGTH = 60;
 
+function normalizeName(name) {
+  // Spreading splits by code point, so that the cut never halves an emoji.
+  return [...name.trim().replace(/\s+/g, ' ')]
+    .slice(0, MAX_TRIP_NAME_LENGTH)
+    .join('');
+}
+
 function createDefaultName(startMillis) {
   const hour = dayjs(startMillis).hour();
   if (hour < 5 || hour >= 22) {
@@ -19,11 +26,11 @@ function createDefaultName(startMillis) {
 }
 
 /** The fields of a trip that are fixed at Start. */
-export function createTripDraft({ startMillis, vehicle, settings, name }) {
+export function createTripDraft({ startMillis, vehicle, settings, name = '' }) {
   const { heating, ac, outsideC, batteryStartPct } = settings;
   return {
     id: createUuid(),
-    name: name || createDefaultName(startMillis),
+    name: normalizeName(name) || createDefaultName(startMillis),
     startedAt: createTimestamp(startMillis),
     vehicleId: vehicle.id,
     vehicleName: vehicle.name,

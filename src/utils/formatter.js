@@ -104,7 +104,12 @@ export const getFormatter = weakMapMemoize((unitSystemName, locale) => {
       formatInUnit(powerW, KILOWATTS, decimalCount),
     formatCapacity: capacityKwh =>
       createQuantity(formatNumber(capacityKwh, 0, 1), 'kWh'),
-    formatPercent: percent => createQuantity(formatNumber(percent), '%', ''),
+    formatPercent: (percent, decimalCount = 0) =>
+      createQuantity(
+        formatNumber(percent, percent === 0 ? 0 : decimalCount),
+        '%',
+        '',
+      ),
     formatMoney: (amount, currency) => formatInCurrency(amount, currency),
     formatWholeMoney: (amount, currency) =>
       formatInCurrency(amount, currency, 0, 0),

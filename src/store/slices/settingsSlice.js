@@ -35,3 +35,12 @@ export const selectClimate = createSelector(
   ],
   (heating, ac, outsideC) => ({ heating, ac, outsideC }),
 );
+
+/** The options of `computeYearlySavings`, or null without a fuel price in the current currency. */
+export const selectSavingsOptions = createSelector(
+  [selectSettings],
+  ({ currentCar, currency, pricePerKwh, carbonGPerKwh }) =>
+    currentCar?.currency === currency
+      ? { currentCar, currency, pricePerKwh, carbonGPerKwh }
+      : null,
+);
