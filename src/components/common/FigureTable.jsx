@@ -31,7 +31,9 @@ export function FigureTable({ columnTitles, rows }) {
           role="group"
           aria-label={describeRow(row)}
         >
-          <Typography style={styles.labelCell}>{row.label}</Typography>
+          <Typography maxFontSizeMultiplier={1.4} style={styles.labelCell}>
+            {row.label}
+          </Typography>
           {row.cells.map((cell, index) => (
             <FlexColumn key={columnTitles[index]}>
               {cell.map(quantity => (
@@ -39,6 +41,7 @@ export function FigureTable({ columnTitles, rows }) {
                   key={quantity.text}
                   quantity={quantity}
                   variant="button"
+                  maxFontSizeMultiplier={1.4}
                   align="right"
                 />
               ))}
@@ -52,5 +55,5 @@ export function FigureTable({ columnTitles, rows }) {
 
 const styles = StyleSheet.create({
   table: { gap: 10 },
-  labelCell: { minWidth: '26%' },
+  labelCell: { width: '32%' },
 });

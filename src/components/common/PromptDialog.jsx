@@ -4,7 +4,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog, Portal, useTheme } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { IconTile } from './Icon';
 import { Typography } from './Typography';
@@ -18,8 +18,9 @@ export function PromptDialog({
   onDismiss,
   children,
 }) {
+  const theme = useTheme();
   return (
-    <Portal>
+    <Portal theme={theme.screenTheme ?? theme}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Animated.View
           role="dialog"

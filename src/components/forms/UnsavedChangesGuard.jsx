@@ -2,20 +2,20 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
-/** Asks before Back discards a dirty form, and leaves the screen once `isFinished`. */
-export function UnsavedChangesGuard({ isDirty, isFinished }) {
+/** Asks before Back discards a dirty form, and leaves without asking once `exitAction` is set. */
+export function UnsavedChangesGuard({ isDirty, exitAction }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty && !isFinished, ({ data }) =>
+  usePreventRemove(isDirty && !exitAction, ({ data }) =>
     setBlockedAction(data.action),
   );
 
   useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
+    if (exitAction) {
+      navigation.dispatch(exitAction);
     }
-  }, [isFinished, navigation]);
+  }, [exitAction, navigation]);
 
   return (
     blockedAction && (

@@ -1,16 +1,16 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-const MIN_FIELD_WIDTH = 150;
+const MIN_COLUMN_WIDTH = 150;
 
-/** Two fields side by side, or stacked when the system's text is large. */
-export function FieldRow({ children }) {
+/** Two children side by side, or stacked when the system's text is large. */
+export function ColumnPair({ children }) {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+  const cellStyle = [styles.cell, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
-      {Children.map(children, field => (
-        <View style={cellStyle}>{field}</View>
+      {Children.map(children, child => (
+        <View style={cellStyle}>{child}</View>
       ))}
     </View>
   );

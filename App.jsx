@@ -1,0 +1,53 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Provider as StoreProvider, useSelector } from 'react-redux';
+import { ToastProvider } from './src/components/common/Toast';
+import { darkTheme, lightTheme } from './src/config/theme';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { LaunchGate } from './src/screens/Launch/LaunchGate';
+import { RenderErrorBoundary } from './src/screens/Launch/RenderErrorBoundary';
+
+const PAPER_SETTINGS = {
+  icon: ({ name, color, size }) => (
+    <MaterialDesignIcons aria-hidden name={name} color={color} size={size} />
+  ),
+};
+
+function ThemedApp() {
+  const systemScheme = useColorScheme();
+  const themeSetting = useSelector(state => state.settings.theme);
+  const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
+
+  return (
+    <PaperProvider
+      theme={scheme === 'dark' ? darkTheme : lightTheme}
+      settings={PAPER_SETTINGS}
+    >
+      <RenderErrorBoundary>
+        <LaunchGate>
+          <ToastProvider>
+            <AppNavigator />
+          </ToastProvider>
+        </LaunchGate>
+      </RenderErrorBoundary>
+    </PaperProvider>
+  );
+}
+
+/** The entry point supplies `runtime` and a SafeAreaProvider. */
+export function App({ runtime }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <RuntimeContext value={runtime}>
+        <StoreProvider store={runtime.store}>
+          <ThemedApp />
+        </StoreProvider>
+      </RuntimeContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

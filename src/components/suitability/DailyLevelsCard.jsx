@@ -1,0 +1,72 @@
+import dayjs from 'dayjs';
+import { useFormatter } from '../../hooks/useFormatter';
+import { findHardestDay } from '../../simulation/suitability';
+import { splitIntoBatches } from '../../utils/collections';
+import { BarChart } from '../charts/BarChart';
+import { LegendItem } from '../charts/LegendItem';
+import { Card } from '../common/Card';
+import { SpacedRow } from '../common/Row';
+import { CardTitle } from '../common/SectionTitle';
+import { STATUS_COLORS } from './suitabilityText';
+
+const MAX_BAR_COUNT = 45;
+const MAX_LABEL_COUNT = 4;
+const LEVEL_TICKS_PCT = [0, 50, 100];
+const SHORTFALL_TICK_PCT = -50;
+
+export function DailyLevelsCard({
+  assessment: { days, tightDayCount, chargingStopDayCount },
+  reservePct,
+}) {
+  const { formatPercent } = useFormatter();
+  const daysPerBar = Math.ceil(days.length / MAX_BAR_COUNT);
+  const shownDays = splitIntoBatches(days, daysPerBar).map(findHardestDay);
+  const labelStride = Math.ceil(shownDays.length / MAX_LABEL_COUNT);
+  const groups = shownDays.map((day, index) => ({
+    label: index % labelStride === 0 && dayjs(day.dayKey).format('D MMM'),
+    bars: [
+      {
+        value: Math.max(day.lowestLevelPct, SHORTFALL_TICK_PCT),
+        color: STATUS_COLORS[day.status],
+      },
+    ],
+  }));
+  const legendLabels = {
+    covered: `${days.length - tightDayCount - chargingStopDayCount} covered`,
+    tight: `${tightDayCount} tight`,
+    chargingStop: `${chargingStopDayCount} with a stop`,
+  };
+  const barText =
+    daysPerBar === 1
+      ? 'One bar a driving day'
+      : `Each bar is the lowest of ${daysPerBar} driving days`;
+
+  return (
+    <Card>
+      <CardTitle
+        title="Lowest battery level"
+        subtitle={`${barText}. The line is your ${formatPercent(reservePct).text} reserve.`}
+      />
+      <BarChart
+        description={`Lowest battery level by day: ${Object.values(legendLabels).join(', ')}`}
+        groups={groups}
+        yTicks={
+          chargingStopDayCount > 0
+            ? [SHORTFALL_TICK_PCT, ...LEVEL_TICKS_PCT]
+            : LEVEL_TICKS_PCT
+        }
+        formatYLabel={value => formatPercent(value).text}
+        threshold={reservePct}
+      />
+      <SpacedRow>
+        {Object.entries(legendLabels).map(([status, label]) => (
+          <LegendItem
+            key={status}
+            color={STATUS_COLORS[status]}
+            label={label}
+          />
+        ))}
+      </SpacedRow>
+    </Card>
+  );
+}
