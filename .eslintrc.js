@@ -91,7 +91,7 @@ module.exports = {
       files: ['dev/**', 'e2e/**', 'scripts/**', '__tests__/**'],
       env: { browser: true, node: true },
     },
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module' } },
+    { files: ['*.mjs'], parser: '@babel/eslint-parser' },
     { files: ['__tests__/**'], env: { jest: true } },
   ],
 };

@@ -55,8 +55,12 @@ export function createFakeLocationSource(clock) {
     feed.nextIndex = 0;
   }
 
+  function isFeedPlaying() {
+    return watches.size > 0 && feed.nextIndex < feed.fixes.length;
+  }
+
   function emitDueFeedFixes() {
-    if (watches.size === 0) {
+    if (!isFeedPlaying()) {
       return;
     }
     while (feed.fixes[feed.nextIndex]?.t <= feed.positionS) {
@@ -98,6 +102,7 @@ export function createFakeLocationSource(clock) {
     emitFix,
     emitCruise,
     playFeed,
+    isFeedPlaying,
     countWatches: () => watches.size,
   };
 }
