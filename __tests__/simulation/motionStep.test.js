@@ -27,10 +27,23 @@ describe('speed', () => {
     },
   );
 
-  test('keeps a speed of 0 while the position drifts under 3 m/s', () => {
-    const fixes = [0, 1, 2].map(t => buildFix({ t, northM: t * 2.8 }));
+  test.each([
+    [2.8, 0],
+    [3.2, 3.2],
+  ])('reads a speed of 0 after %d m in 1 s as %d m/s', (northM, expected) => {
+    const [step] = convertToSteps([buildFix(), buildFix({ t: 1, northM })]);
 
-    expect(listField(fixes, 'speedMs')).toEqual([0, 0]);
+    expect(step.speedMs).toBeCloseTo(expected, 1);
+  });
+
+  test('measures displacement from the end of a gap', () => {
+    const fixes = [
+      buildFix(),
+      buildFix({ t: 60 }),
+      buildFix({ t: 61, northM: 3, speedMs: null }),
+    ];
+
+    expect(convertToSteps(fixes)[1].speedMs).toBeCloseTo(3, 1);
   });
 
   test.each([
