@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
@@ -20,19 +20,20 @@ function ThemedApp() {
   const systemScheme = useColorScheme();
   const themeSetting = useSelector(state => state.settings.theme);
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
 
   return (
-    <PaperProvider
-      theme={scheme === 'dark' ? darkTheme : lightTheme}
-      settings={PAPER_SETTINGS}
-    >
-      <RenderErrorBoundary>
-        <LaunchGate>
-          <ToastProvider>
-            <AppNavigator />
-          </ToastProvider>
-        </LaunchGate>
-      </RenderErrorBoundary>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      {/* Covers Android's launch screen, which stays behind React. */}
+      <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
+        <RenderErrorBoundary>
+          <LaunchGate>
+            <ToastProvider>
+              <AppNavigator />
+            </ToastProvider>
+          </LaunchGate>
+        </RenderErrorBoundary>
+      </View>
     </PaperProvider>
   );
 }

@@ -13,12 +13,12 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
   testMatch: ['**/*.test.{js,jsx}'],
-  testEnvironment: '<rootDir>/__tests__/support/CanvasKitEnvironment.js',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
+    '<rootDir>/__tests__/support/canvasKitSetup.js',
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup',
-    '@shopify/flash-list/jestSetup',
+    '<rootDir>/__tests__/support/layoutSetup.js',
   ],
   transform: {
     '\\.jsx$': 'babel-jest',

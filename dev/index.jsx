@@ -23,9 +23,12 @@ async function startPreview() {
   const parameters = Object.fromEntries(url.searchParams);
   if ('reset' in parameters) {
     await clearBrowserStorage();
-    url.searchParams.delete('reset');
-    window.history.replaceState(null, '', url);
   }
+  // A reload relaunches the app: it must not change the stored data again.
+  ['reset', 'onboarded', 'history'].forEach(name =>
+    url.searchParams.delete(name),
+  );
+  window.history.replaceState(null, '', url);
 
   const services = createFakeServices({
     ...loadDeviceState(),
@@ -39,6 +42,10 @@ async function startPreview() {
 
   const runtime = createRuntime(services);
   playback.followRecording(runtime.store);
+  // On a phone, a permission changes while the app is in the background.
+  services.locationPermission.status.subscribe(() =>
+    services.appLifecycle.setForeground(true),
+  );
   await applyDataParameters(runtime, parameters);
 
   createRoot(document.getElementById('root')).render(

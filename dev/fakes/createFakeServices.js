@@ -11,7 +11,18 @@ import { createFakeRecordingNotification } from './fakeRecordingNotification';
 
 function createFakeAppLifecycle() {
   const { getValue, setValue, subscribe } = createObservable(true);
-  return { isForeground: getValue, setForeground: setValue, subscribe };
+  // Screens call `isForeground` while rendering, so a failure here is a render error.
+  const isFailing = createObservable(false);
+  isFailing.subscribe(() => setValue(getValue()));
+
+  function isForeground() {
+    if (isFailing.getValue()) {
+      throw new Error('Simulated render error');
+    }
+    return getValue();
+  }
+
+  return { isForeground, setForeground: setValue, subscribe, isFailing };
 }
 
 function createFakeConnectivity() {

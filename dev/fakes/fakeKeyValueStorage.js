@@ -2,6 +2,7 @@ import { createObservable } from './emitter';
 
 // Android stores a larger value, but cannot read it back.
 const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
+const SLOW_READ_MILLIS = 4000;
 
 /** A backend over the Map `entries`, which a test keeps across relaunches. */
 export function createMemoryBackend(entries = new Map()) {
@@ -15,7 +16,7 @@ export function createMemoryBackend(entries = new Map()) {
 }
 
 export function createFakeKeyValueStorage(backend) {
-  /** 'none', 'writes' or 'reads'. */
+  /** 'none', 'writes', 'reads' or 'slowReads'. */
   const failure = createObservable('none');
 
   function throwIfFailing(operation) {
@@ -28,6 +29,9 @@ export function createFakeKeyValueStorage(backend) {
     failure,
     async getMany(keys) {
       throwIfFailing('reads');
+      if (failure.getValue() === 'slowReads') {
+        await new Promise(resolve => setTimeout(resolve, SLOW_READ_MILLIS));
+      }
       const texts = await backend.getValues(keys);
       if (texts.some(text => text?.length > MAX_READABLE_LENGTH)) {
         throw new Error(

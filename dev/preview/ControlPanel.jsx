@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatTimeSpan } from '../../src/utils/timeText';
+import { STORAGE_CORRUPTIONS } from '../seed/storageCorruptions';
 import { seedHistory } from '../seed/seedHistory';
 import { parseTrackCsv } from '../trackCsv';
 import { setControlValue } from './scenarios';
@@ -55,6 +56,25 @@ function TrackLoader({ playback }) {
   );
 }
 
+function CorruptionSelect({ storage }) {
+  async function corruptAndReload(name) {
+    await STORAGE_CORRUPTIONS[name](storage);
+    window.location.reload();
+  }
+
+  return (
+    <label>
+      Corrupt and relaunch
+      <select value="" onChange={event => corruptAndReload(event.target.value)}>
+        <option value="">choose…</option>
+        {Object.keys(STORAGE_CORRUPTIONS).map(name => (
+          <option key={name}>{name}</option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
 function NotificationPreview({ notification }) {
   const content = useObservable(notification.content);
   return (
@@ -91,6 +111,7 @@ export function ControlPanel({ runtime, controls, playback }) {
       </section>
       <section>
         <h2>Data</h2>
+        <CorruptionSelect storage={runtime.services.keyValueStorage} />
         <button disabled={isSeeded} onClick={seedMonth}>
           Seed a month of trips
         </button>

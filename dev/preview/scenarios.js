@@ -35,11 +35,16 @@ export function listDeviceControls(services, playback) {
     storageFailure: {
       label: 'Storage failure',
       observable: services.keyValueStorage.failure,
-      values: ['none', 'writes', 'reads'],
+      values: ['none', 'writes', 'reads', 'slowReads'],
     },
     shareFailure: {
       label: 'Share failure',
       observable: services.fileSharing.isFailing,
+      values: BOOLEAN_VALUES,
+    },
+    renderFailure: {
+      label: 'Render error',
+      observable: services.appLifecycle.isFailing,
       values: BOOLEAN_VALUES,
     },
     notifications: {

@@ -21,7 +21,7 @@ function generateCityBlock(drawNumber) {
 }
 
 function generateHighwayStretch(drawNumber) {
-  const gradePct = drawNumber(-1.5, 1.5);
+  const gradePct = drawNumber(-0.8, 0.8);
   return [
     { durationS: 30, speedKmh: drawNumber(98, 124), gradePct },
     { durationS: 30, speedKmh: drawNumber(98, 124), gradePct: -gradePct },

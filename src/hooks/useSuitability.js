@@ -23,7 +23,7 @@ export function useSuitability({ period, weather }) {
   const vehicles = useSelector(selectAllVehicles);
   const { batteryStartPct, reservePct } = useSelector(selectSettings);
 
-  const { value, progress } = useAsyncTask(
+  const { value, progress, retryTask } = useAsyncTask(
     useCallback(
       async ({ slicer, reportProgress }) => {
         const trips = filterTripsByPeriod(allTrips, period, todayKey);
@@ -62,5 +62,9 @@ export function useSuitability({ period, weather }) {
     ),
   );
 
-  return { result: value?.period === period ? value : null, progress };
+  return {
+    result: value?.period === period ? value : null,
+    progress,
+    retryTask,
+  };
 }

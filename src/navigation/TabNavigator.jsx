@@ -20,18 +20,19 @@ function renderTabBar(props) {
   }
   return (
     <View style={styles.floatingBar}>
-      {/* Drive has its own "Return to trip" button. */}
-      {tabRoute.name !== 'DriveTab' && (
-        <LiveTripBar
-          onPress={() =>
-            props.navigation.navigate(
-              'Tabs',
-              createDriveScreenParams('LiveTrip'),
-            )
-          }
-        />
-      )}
-      <TabBar {...props} />
+      <TabBar {...props}>
+        {/* Drive has its own "Return to trip" button. */}
+        {tabRoute.name !== 'DriveTab' && (
+          <LiveTripBar
+            onPress={() =>
+              props.navigation.navigate(
+                'Tabs',
+                createDriveScreenParams('LiveTrip'),
+              )
+            }
+          />
+        )}
+      </TabBar>
     </View>
   );
 }

@@ -99,7 +99,8 @@ export const getFormatter = weakMapMemoize((unitSystemName, locale) => {
     formatTemperature: celsius => formatInUnit(celsius, units.temperature, 0),
     formatMass: massKg => formatInUnit(massKg, units.mass, 0),
     formatCo2: co2G => formatInUnit(co2G / 1000, units.mass),
-    formatEnergy: energyWh => formatInUnit(energyWh, KILOWATT_HOURS),
+    formatEnergy: (energyWh, decimalCount) =>
+      formatInUnit(energyWh, KILOWATT_HOURS, decimalCount),
     formatPower: (powerW, decimalCount = 1) =>
       formatInUnit(powerW, KILOWATTS, decimalCount),
     formatCapacity: capacityKwh =>

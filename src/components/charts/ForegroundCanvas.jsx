@@ -1,14 +1,15 @@
 import { Canvas } from '@shopify/react-native-skia';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useIsForeground } from '../../hooks/useIsForeground';
 
 /**
- * A Skia canvas behind its siblings. It unmounts in the background, because an
- * iOS canvas can come back blank after a long time there.
+ * A Skia canvas behind its siblings. On iOS it unmounts in the background,
+ * because a canvas can come back blank after a long time there.
  */
 export function ForegroundCanvas({ width, height, children }) {
+  const isMounted = useIsForeground() || Platform.OS !== 'ios';
   return (
-    useIsForeground() && (
+    isMounted && (
       <View style={styles.layer}>
         <Canvas style={{ width, height }}>{children}</Canvas>
       </View>

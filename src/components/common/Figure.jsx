@@ -39,8 +39,8 @@ export function Figure({ quantity, value, label, variant, color, align }) {
   );
 }
 
-/** Figures in three columns. A long figure widens its column or wraps the row. */
-export function FigureRow({ isDivided = false, children }) {
+/** Figures in equal columns. A long figure widens its column or wraps the row. */
+export function FigureRow({ columnCount = 3, isDivided = false, children }) {
   const { colors } = useTheme();
   const dividerStyle = [styles.divided, { borderColor: colors.outlineVariant }];
   return (
@@ -49,7 +49,7 @@ export function FigureRow({ isDivided = false, children }) {
         <View
           key={figure.key}
           style={[
-            styles.cell,
+            { minWidth: `${90 / columnCount}%` },
             isDivided && styles.centeredCell,
             isDivided && index > 0 && dividerStyle,
           ]}
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     rowGap: 8,
     columnGap: 4,
   },
-  cell: { minWidth: '30%' },
+
   centeredCell: { flexGrow: 1 },
   divided: { borderLeftWidth: 1 },
 });

@@ -36,7 +36,7 @@ export function Dashboard({ banner, children, ...figureProps }) {
             style={[styles.column, isLandscape && styles.landscapeFigures]}
             onLayout={handleFiguresLayout}
           >
-            <DashboardFigures {...figureProps} />
+            <DashboardFigures isLandscape={isLandscape} {...figureProps} />
           </View>
         </View>
         {children}

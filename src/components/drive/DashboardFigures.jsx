@@ -41,7 +41,13 @@ function BatteryCard({ result }) {
   );
 }
 
-export function DashboardFigures({ reading, totals, elapsedS, conditions }) {
+export function DashboardFigures({
+  reading,
+  totals,
+  elapsedS,
+  conditions,
+  isLandscape,
+}) {
   const formatter = useFormatter();
   const result = computeBatteryResult(totals, conditions);
   const speed = formatter.formatSpeed(reading?.speedMs ?? null);
@@ -67,7 +73,7 @@ export function DashboardFigures({ reading, totals, elapsedS, conditions }) {
       </FigureRow>
       <BatteryCard result={result} />
       <Card style={styles.card}>
-        <FigureRow>
+        <FigureRow columnCount={isLandscape ? 6 : 3}>
           <Figure
             label="Distance"
             quantity={formatter.formatDistance(totals.distanceM)}

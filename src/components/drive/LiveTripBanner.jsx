@@ -20,7 +20,7 @@ export function LiveTripBanner({
       <NoticeBanner
         icon="map-marker-off-outline"
         title="Location is switched off."
-        message="Recording continues once it is on."
+        message="The trip needs it."
         action={{
           label: 'Switch on',
           onPress: () => dispatch(requestLocationAccess()),
@@ -37,7 +37,7 @@ export function LiveTripBanner({
             ? 'Precise location was turned off.'
             : 'Location permission was turned off.'
         }
-        message={`${savedText} Allow it to carry on.`}
+        message={`${savedText} Allow it to go on.`}
       />
     );
   }

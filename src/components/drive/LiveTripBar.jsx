@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SCREEN_PADDING } from '../../config/theme';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../config/theme';
 import {
   selectHasLiveTrip,
   selectIsRecording,
@@ -20,7 +20,7 @@ export function ReturnToTripButton(props) {
   );
 }
 
-/** Floats above the tab bar while a trip is in progress. */
+/** Sits in the tab bar while a trip is in progress. */
 export function LiveTripBar({ onPress }) {
   const hasLiveTrip = useSelector(selectHasLiveTrip);
   return (
@@ -30,7 +30,8 @@ export function LiveTripBar({ onPress }) {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: LIVE_TRIP_BAR_HEIGHT,
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: LIVE_TRIP_BAR_HEIGHT - MIN_TOUCH_SIZE,
     marginHorizontal: SCREEN_PADDING,
     marginBottom: TAB_CIRCLE_RISE,
   },

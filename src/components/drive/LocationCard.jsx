@@ -18,7 +18,7 @@ const EXPLANATIONS = {
   blocked: {
     title: 'Location is off for Kilotrip',
     message:
-      "Allow precise location in your phone's settings. Grant location takes you there.",
+      "In your phone's settings, switch location on and allow it for Kilotrip.",
   },
   switchedOff: {
     title: 'Location is switched off',

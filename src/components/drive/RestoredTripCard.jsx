@@ -36,7 +36,7 @@ export function RestoredTripCard({ canResume }) {
     <MessageCard
       icon="backup-restore"
       title="Your trip was interrupted"
-      message={`${distanceText} in ${formatTimeSpan(totals.durationS)} are safe. The trip is paused.`}
+      message={`It is paused, with ${distanceText} and ${formatTimeSpan(totals.durationS)} recorded.`}
     >
       <ActionButton
         variant="accent"

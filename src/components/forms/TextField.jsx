@@ -28,7 +28,7 @@ export function TextField({
         {...inputProps}
       />
       {fieldState.error && (
-        <HelperText type="error" role="alert" aria-live="polite">
+        <HelperText type="error" padding="none" role="alert" aria-live="polite">
           {fieldState.error.message}
         </HelperText>
       )}

@@ -91,7 +91,8 @@ export const SwipeableTripRow = memo(function TripRow({
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
   row: { borderRadius: CARD_RADIUS },
-  deleteArea: { width: 88, paddingLeft: 8 },
+  // The 1-point inset keeps the button from showing around a closed row's corners.
+  deleteArea: { width: 88, padding: 1, paddingLeft: 8 },
   deleteButton: {
     flex: 1,
     borderRadius: CARD_RADIUS,

@@ -73,8 +73,11 @@ function ActiveTabCircle({ index, tabWidth }) {
   );
 }
 
-/** Takes React Navigation's tab bar props. Each tab's options give `title` and `iconName`. */
-export function TabBar({ state, descriptors, navigation, insets }) {
+/**
+ * Takes React Navigation's tab bar props. Each tab's options give `title` and
+ * `iconName`. `children` sit above the tabs.
+ */
+export function TabBar({ state, descriptors, navigation, insets, children }) {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const rowWidth = useSafeAreaFrame().width - insets.left - insets.right;
@@ -97,6 +100,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         },
       ]}
     >
+      {children}
       <View role="tablist" style={styles.row}>
         <ActiveTabCircle
           index={state.index}

@@ -4,7 +4,7 @@ import { selectHasLiveTrip } from '../../store/slices/liveTripSlice';
 
 export const TAB_ROW_HEIGHT = 62;
 export const TAB_CIRCLE_RISE = 18;
-export const LIVE_TRIP_BAR_HEIGHT = 52;
+export const LIVE_TRIP_BAR_HEIGHT = 60;
 
 /** The height that the floating tab bar covers, "Return to trip" included. */
 export function useTabBarHeight() {

@@ -71,7 +71,7 @@ export function EnergyBreakdownCard({ breakdown, climate }) {
             key={label}
             accessible
             role="group"
-            aria-label={`${label}: ${formatEnergy(energyWh).text}`}
+            aria-label={`${label}: ${formatEnergy(energyWh, 2).text}`}
           >
             <LegendSwatch color={color} />
             <FlexColumn>
@@ -79,7 +79,7 @@ export function EnergyBreakdownCard({ breakdown, climate }) {
             </FlexColumn>
             <QuantityText
               variant="bodyStrong"
-              quantity={formatEnergy(energyWh)}
+              quantity={formatEnergy(energyWh, 2)}
             />
           </Row>
         ))}

@@ -20,6 +20,7 @@ export function TripResultHero({ trip, result }) {
       <Hero style={styles.hero}>
         <Row gap={4}>
           <FlexColumn gap={2}>
+            <Typography variant="bodyStrong">{trip.vehicleName}</Typography>
             <Caption>
               Estimate at {describeClimate(trip.climate, formatter)}
             </Caption>

@@ -46,7 +46,7 @@ export function WeatherEffectCard({ trip }) {
     <Card>
       <CardTitle
         title="This drive in other weather"
-        subtitle={`Full-charge range in ${units.distance.label}, heating or AC as needed`}
+        subtitle={`Range in ${units.distance.label}, heating or AC as needed`}
       />
       <LineChart
         description={`Range against temperature, from ${formatRange(Math.min(...rangesKm)).text} to ${formatRange(Math.max(...rangesKm)).text}`}

@@ -9,7 +9,11 @@ export function DriveNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Drive" component={DriveScreen} />
-      <Stack.Screen name="LiveTrip" component={LiveTripScreen} />
+      <Stack.Screen
+        name="LiveTrip"
+        component={LiveTripScreen}
+        options={{ orientation: 'default' }}
+      />
       <Stack.Screen name="DemoRide" component={DemoRideScreen} />
       <Stack.Screen name="SampleCommute" component={SampleCommuteScreen} />
       {tripScreens}

@@ -7,7 +7,7 @@ export function LaunchScreen() {
   return (
     <HeaderSurface style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <BrandMark size={112} />
+      <BrandMark size={128} />
       <Typography
         variant="title"
         aria-label="Kilotrip is opening"
@@ -22,5 +22,5 @@ export function LaunchScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // The mark stays centred, where the native launch screen draws it.
-  name: { position: 'absolute', top: '50%', marginTop: 64 },
+  name: { position: 'absolute', top: '50%', marginTop: 72 },
 });

@@ -40,9 +40,9 @@ export function AboutScreen() {
     <Screen hasHero topBar={<TopBar title="About" />}>
       <ScrollBody hero={hero}>
         <TopicCard icon="scale-balance" title="Every figure is an estimate">
-          Energy is typically within about 5% at a steady speed and 12% on a
-          real trip. Short trips vary more, and range tends to read high. Tyres,
-          payload and battery condition are not modelled.
+          Against measured cars, energy is typically off by about 5% at a steady
+          speed and 12% on a real trip. Short trips vary more, and range tends
+          to read high. Tyres, payload and battery condition are not modelled.
         </TopicCard>
         <TopicCard icon="shield-check-outline" title="Safety">
           Start the trip before you set off. Put the phone in a mount or hand it

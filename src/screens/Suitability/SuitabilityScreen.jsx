@@ -1,17 +1,16 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ActionButton } from '../../components/common/ActionButton';
-import { EmptyState } from '../../components/common/EmptyState';
 import { PillButton } from '../../components/common/PillButton';
 import { Skeleton } from '../../components/common/Skeleton';
 import { FlexColumn, Row } from '../../components/common/Row';
 import { IconAction } from '../../components/common/IconAction';
 import { Caption } from '../../components/common/Typography';
 import { Screen } from '../../components/layout/Screen';
-import { ListBody, ScrollBody } from '../../components/layout/ScreenBody';
+import { ListBody } from '../../components/layout/ScreenBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { CurrentCarRow } from '../../components/suitability/CurrentCarRow';
+import { NoDrivingDays } from '../../components/suitability/NoDrivingDays';
 import { useReplayCache } from '../../components/suitability/ReplayCache';
 import {
   ReplayProgressHero,
@@ -25,31 +24,12 @@ import {
   PERIOD_LABELS,
 } from '../../components/suitability/suitabilityText';
 import { WeatherControl } from '../../components/trips/WeatherControl';
-import { VehiclePanel } from '../../components/vehicles/VehicleArtwork';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSuitability } from '../../hooks/useSuitability';
 import { useTodayKey } from '../../hooks/useTodayKey';
 import { CLIMATE_PRESETS } from '../../simulation/climateLoad';
 import { selectTrips } from '../../store/slices/tripsSlice';
 import { findShortestPeriodWithTrips } from '../../trips/drivingDays';
-
-function NoDrivingDays({ hasUnreadableTrips, onChangePeriod }) {
-  return (
-    <ScrollBody>
-      <EmptyState
-        artwork={<VehiclePanel bodyType="suv" />}
-        title={
-          hasUnreadableTrips
-            ? "Couldn't read these trips"
-            : 'No trips in this period'
-        }
-        message="Record or import a few days of driving, and Kilotrip shows which vehicles cover them."
-      >
-        <ActionButton label="Change period" onPress={onChangePeriod} />
-      </EmptyState>
-    </ScrollBody>
-  );
-}
 
 export function SuitabilityScreen({ navigation }) {
   const formatter = useFormatter();
@@ -62,7 +42,7 @@ export function SuitabilityScreen({ navigation }) {
   const [weather, setWeather] = useState('asDriven');
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const openOptions = () => setAreOptionsOpen(true);
-  const { result, progress } = useSuitability({ period, weather });
+  const { result, progress, retryTask } = useSuitability({ period, weather });
   const isEmpty = result?.dayCount === 0;
 
   useEffect(() => () => replayCache.clear(), [replayCache]);
@@ -100,6 +80,7 @@ export function SuitabilityScreen({ navigation }) {
         <NoDrivingDays
           hasUnreadableTrips={result.unreadableTripCount > 0}
           onChangePeriod={openOptions}
+          onRetry={retryTask}
         />
       ) : (
         <ListBody

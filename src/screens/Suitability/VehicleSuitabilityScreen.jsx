@@ -83,7 +83,7 @@ export function VehicleSuitabilityScreen({ route }) {
   return (
     <Screen
       hasHero
-      topBar={<TopBar />}
+      topBar={<TopBar title="Your driving days" />}
       footer={<UseVehicleButton vehicle={vehicle} />}
     >
       <ScrollBody hero={hero}>

@@ -42,7 +42,7 @@ function TripResult({ trip, navigation }) {
       topBar={
         <TopBar
           title={trip.name}
-          subtitle={`${startTime.format('ddd D MMM')}, ${formatter.formatClockTime(startTime)} · ${trip.vehicleName}`}
+          subtitle={`${startTime.format('D MMM YYYY')}, ${formatter.formatClockTime(startTime)}`}
         >
           <IconAction
             icon="pencil-outline"

@@ -55,7 +55,7 @@ export function VehicleDetailScreen({ navigation, route }) {
   return (
     <Screen
       hasHero
-      topBar={<TopBar />}
+      topBar={<TopBar title="Vehicle" />}
       footer={
         <UseVehicleButton vehicle={vehicle} onSelected={navigation.goBack} />
       }
