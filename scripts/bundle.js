@@ -14,12 +14,12 @@ const HERMESC_BY_HOST = {
 const resolvePath = (...segments) =>
   path.resolve(PROJECT_DIRECTORY, ...segments);
 
-function runCommand(executable, args) {
+function runExecutable(executable, args) {
   execFileSync(executable, args, { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
 }
 
 function runMetro(platform, bundlePath) {
-  runCommand(process.execPath, [
+  runExecutable(process.execPath, [
     resolvePath('node_modules/react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -47,7 +47,7 @@ function assertNoDevModules(bundlePath) {
 }
 
 function compileBytecode(bundlePath, bytecodePath) {
-  runCommand(
+  runExecutable(
     resolvePath(
       'node_modules/hermes-compiler/hermesc',
       HERMESC_BY_HOST[process.platform],

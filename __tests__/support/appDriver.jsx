@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { createTestRuntime } from './testRuntime';
@@ -25,14 +26,18 @@ export async function runAction(action) {
   }
 }
 
+/** Returns `runtime` with `commitListener`, a mock that React calls on each commit. */
 export async function renderApp(runtime) {
+  const commitListener = jest.fn();
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App runtime={runtime} />
+      <Profiler id="app" onRender={commitListener}>
+        <App runtime={runtime} />
+      </Profiler>
     </SafeAreaProvider>,
   );
   await runAction();
-  return runtime;
+  return { ...runtime, commitListener };
 }
 
 /** Renders the app of `createTestRuntime(options)` with the `trips` of `saveTestTrips`. */

@@ -15,9 +15,9 @@ export function useAsyncTask(task) {
     const abortController = new AbortController();
     const { signal } = abortController;
 
-    function settleTask(status, value) {
+    function settleTask(result) {
       if (!signal.aborted) {
-        setOutcome({ task, attemptCount, status, value });
+        setOutcome({ task, attemptCount, ...result });
       }
     }
 
@@ -27,8 +27,8 @@ export function useAsyncTask(task) {
       .yieldThread()
       .then(() => task({ slicer, reportProgress: setProgress }))
       .then(
-        value => settleTask('ready', value),
-        () => settleTask('failed'),
+        value => settleTask({ status: 'ready', value }),
+        error => settleTask({ status: 'failed', error }),
       );
     return () => abortController.abort();
   }, [task, attemptCount]);
@@ -39,7 +39,17 @@ export function useAsyncTask(task) {
   return {
     status: isSettled ? outcome.status : 'running',
     value: outcome.value,
+    error: outcome.error,
     progress,
     retryTask,
   };
+}
+
+/** A task with no expected failure: an error goes to the app's error boundary. */
+export function useAsyncComputation(task) {
+  const { error, ...taskState } = useAsyncTask(task);
+  if (error) {
+    throw error;
+  }
+  return taskState;
 }

@@ -7,7 +7,7 @@ import { selectAllVehicles } from '../store/slices/customVehiclesSlice';
 import { selectSettings } from '../store/slices/settingsSlice';
 import { selectTrips } from '../store/slices/tripsSlice';
 import { filterTripsByPeriod, replayDrivingDays } from '../trips/drivingDays';
-import { useAsyncTask } from './useAsyncTask';
+import { useAsyncComputation } from './useAsyncTask';
 import { useRuntime } from './useRuntime';
 import { useTodayKey } from './useTodayKey';
 
@@ -23,7 +23,7 @@ export function useSuitability({ period, weather }) {
   const vehicles = useSelector(selectAllVehicles);
   const { batteryStartPct, reservePct } = useSelector(selectSettings);
 
-  const { value, progress, retryTask } = useAsyncTask(
+  const { value, progress, retryTask } = useAsyncComputation(
     useCallback(
       async ({ slicer, reportProgress }) => {
         const trips = filterTripsByPeriod(allTrips, period, todayKey);

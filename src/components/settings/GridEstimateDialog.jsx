@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { estimateGridIntensity } from '../../grid/gridEstimate';
-import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useAsyncComputation } from '../../hooks/useAsyncTask';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { settingsChanged } from '../../store/slices/settingsSlice';
@@ -26,7 +26,7 @@ export function GridEstimateDialog({ zone, onDone, onDismiss }) {
     status,
     value: estimate,
     retryTask,
-  } = useAsyncTask(
+  } = useAsyncComputation(
     useCallback(
       () => estimateGridIntensity(zone.code, services),
       [services, zone],

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useAsyncComputation } from '../../hooks/useAsyncTask';
 import { useFormatter } from '../../hooks/useFormatter';
 import {
   createVehicleReplayer,
@@ -52,7 +52,7 @@ export function ComparisonList({
     },
     [steps, vehicles, climate, batteryStartPct, pricePerKwh],
   );
-  const { value: results = NO_RESULTS } = useAsyncTask(compareInSlices);
+  const { value: results = NO_RESULTS } = useAsyncComputation(compareInSlices);
   const maxEnergyWh = Math.max(
     1,
     ...results.map(result => Math.abs(result.energyWh)),
