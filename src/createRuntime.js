@@ -5,7 +5,10 @@ import { createWriteQueue } from './persistence/writeQueue';
 import { createTripRecorder } from './recording/tripRecorder';
 import { createAppStore } from './store/createAppStore';
 import { locationSwitchReported } from './store/slices/locationAccessSlice';
-import { writeFailureChanged } from './store/slices/storageSlice';
+import {
+  removeSharedFiles,
+  writeFailureChanged,
+} from './store/slices/storageSlice';
 
 /**
  * Builds everything that outlives the screens and starts loading stored data.
@@ -43,7 +46,7 @@ export function createRuntime(services) {
     }
   });
   // The receiving app may read a shared file late, so it is kept until this launch.
-  services.fileSharing.removeSharedFiles();
+  store.dispatch(removeSharedFiles());
 
   return {
     services,

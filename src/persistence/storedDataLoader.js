@@ -2,10 +2,11 @@ import { createRegionalSettings } from '../config/defaultSettings';
 import { recoverActiveTrip } from '../recording/tripRecovery';
 import {
   launchStatusChanged,
+  removeSharedFiles,
   selectCorruptKey,
 } from '../store/slices/storageSlice';
 import { tripsCleared } from '../store/slices/tripsSlice';
-import { loadFinishedTrips } from '../store/tripThunks';
+import { loadFinishedTrips, purgeDeletedTrips } from '../store/tripThunks';
 import { loadSlices, persistSliceChanges } from './slicePersistence';
 import { CorruptValueError, NewerSchemaError } from './storageErrors';
 import { clearStorage, quarantineValue } from './storageMaintenance';
@@ -25,35 +26,43 @@ export function createStoredDataLoader(dependencies) {
   const { services, store, writeQueue, tripRepository, recorder } =
     dependencies;
   let stopPersistence = null;
+  let isLaunching = false;
 
   async function readLaunchData() {
     const defaultSettings = createRegionalSettings(services.deviceLocale);
     await loadSlices({ store, writeQueue, defaultSettings });
-    const tripIndex = await tripRepository.loadIndex();
+    const { activeId } = await tripRepository.loadIndex();
     await recorder.verifyPermission();
-    if (tripIndex.activeId) {
-      await recoverActiveTrip(tripIndex.activeId, dependencies);
+    if (activeId) {
+      await recoverActiveTrip(activeId, dependencies);
     }
-    return tripIndex;
   }
 
+  /** Ignores a call during another launch, as from a button that is pressed twice. */
   async function launchApp(prepareStorage) {
+    if (isLaunching) {
+      return;
+    }
+    isLaunching = true;
     stopPersistence?.();
     store.dispatch(launchStatusChanged({ launchStatus: 'loading' }));
     store.dispatch(tripsCleared());
-    let tripIndex;
     try {
       await prepareStorage?.();
-      tripIndex = await readLaunchData();
+      await readLaunchData();
     } catch (error) {
       store.dispatch(launchStatusChanged(describeFailure(error)));
       return;
+    } finally {
+      isLaunching = false;
     }
     // Persistence attaches only now: a failed read must never look like a first run.
     stopPersistence = persistSliceChanges({ store, writeQueue });
     store.dispatch(launchStatusChanged({ launchStatus: 'ready' }));
+    // A trip that is deleted from now on keeps its data for Undo.
+    const deletedIds = tripRepository.getDeletedIds();
     await store.dispatch(loadFinishedTrips());
-    await tripRepository.purgeTrips(tripIndex.deletedIds);
+    await store.dispatch(purgeDeletedTrips(deletedIds));
   }
 
   function repairStoredData() {
@@ -66,8 +75,8 @@ export function createStoredDataLoader(dependencies) {
   function deleteStoredData() {
     return launchApp(async () => {
       await recorder.discardRecording();
-      await clearStorage(writeQueue);
-      await services.fileSharing.removeSharedFiles();
+      await clearStorage(writeQueue, tripRepository);
+      await store.dispatch(removeSharedFiles());
     });
   }
 

@@ -36,30 +36,45 @@ function isChunk(value) {
   );
 }
 
+function isChunkCount(value) {
+  return Number.isInteger(value) && value > 0;
+}
+
 export function createTrackRepository(writeQueue) {
-  /** Appends to a track. `flushPoints` rewrites only the last, partial chunk. */
+  /** Appends to a track that already holds `storedPoints`. */
   function createTrackWriter(tripId, storedPoints = []) {
+    let storedChunkCount = Math.ceil(storedPoints.length / POINTS_PER_CHUNK);
     let chunkIndex = Math.floor(storedPoints.length / POINTS_PER_CHUNK);
     let rows = storedPoints
       .slice(chunkIndex * POINTS_PER_CHUNK)
       .map(encodePoint);
 
-    function flushPoints() {
+    function writeChunk() {
       writeQueue.writeValue(
         getChunkKey(tripId, chunkIndex),
         rows,
         WRITE_STAGES.data,
       );
+    }
+
+    /** Rewrites the last chunk. Returns true when the chunk count changed as well. */
+    function flushPoints() {
+      writeChunk();
+      if (storedChunkCount === chunkIndex + 1) {
+        return false;
+      }
+      storedChunkCount = chunkIndex + 1;
       writeQueue.writeValue(
         getChunkCountKey(tripId),
-        chunkIndex + 1,
+        storedChunkCount,
         WRITE_STAGES.chunkCount,
       );
+      return true;
     }
 
     function appendPoint(trackPoint) {
       if (rows.length === POINTS_PER_CHUNK) {
-        flushPoints();
+        writeChunk();
         chunkIndex += 1;
         rows = [];
       }
@@ -86,7 +101,7 @@ export function createTrackRepository(writeQueue) {
     const chunkCount = await readStoredValue(
       writeQueue,
       countKey,
-      Number.isInteger,
+      isChunkCount,
     );
     if (chunkCount === null) {
       throw new CorruptValueError(countKey);

@@ -5,14 +5,26 @@ import { parseStoredText, readStoredValue } from './storedValue';
 import { WRITE_STAGES } from './writeQueue';
 
 const TRIPS_PER_READ = 250;
-export const EMPTY_TRIP_INDEX = {
-  activeId: null,
-  finishedIds: [],
-  deletedIds: [],
-};
 
 function excludeIds(ids, excludedIds) {
-  return ids.filter(id => !excludedIds.includes(id));
+  const excludedIdSet = new Set(excludedIds);
+  return ids.filter(id => !excludedIdSet.has(id));
+}
+
+/** The index of the records `tripIds`, of which `trips` are the readable ones. */
+function deriveIndex(tripIds, trips) {
+  const [activeTrip] = trips
+    .filter(({ state }) => state === 'recording' || state === 'paused')
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+  const activeId = activeTrip?.id ?? null;
+  const deletedIds = trips
+    .filter(({ state }) => state === 'discarded')
+    .map(({ id }) => id);
+  return {
+    activeId,
+    finishedIds: excludeIds(tripIds, [activeId, ...deletedIds]),
+    deletedIds,
+  };
 }
 
 /** Stores trip records and the index that names them. */
@@ -20,16 +32,13 @@ export function createTripRepository(writeQueue) {
   // Null until loaded, so that a failed read can never be overwritten.
   let index = null;
 
-  function updateIndex(changes) {
-    index = { ...index, ...changes };
+  function writeIndex() {
     writeQueue.writeValue(TRIP_INDEX_KEY, index, WRITE_STAGES.index);
   }
 
-  async function loadIndex() {
-    index =
-      (await readStoredValue(writeQueue, TRIP_INDEX_KEY, isTripIndex)) ??
-      EMPTY_TRIP_INDEX;
-    return index;
+  function updateIndex(changes) {
+    index = { ...index, ...changes };
+    writeIndex();
   }
 
   /** Returns the readable trips. A corrupt record stays in storage as it is. */
@@ -44,8 +53,37 @@ export function createTripRepository(writeQueue) {
     return trips;
   }
 
+  async function rebuildIndex() {
+    const tripIds = (await writeQueue.listKeys())
+      .filter(key => key === getTripKey(parseTripId(key)))
+      .map(parseTripId);
+    index = deriveIndex(tripIds, await loadTrips(tripIds));
+    if (tripIds.length > 0) {
+      writeIndex();
+    }
+  }
+
+  /** A missing index is rebuilt from the records, of which a first run has none. */
+  async function loadIndex() {
+    const storedIndex = await readStoredValue(
+      writeQueue,
+      TRIP_INDEX_KEY,
+      isTripIndex,
+    );
+    if (storedIndex) {
+      index = storedIndex;
+    } else {
+      await rebuildIndex();
+    }
+    return index;
+  }
+
   function getFinishedIds() {
     return index.finishedIds;
+  }
+
+  function getDeletedIds() {
+    return index.deletedIds;
   }
 
   function saveTrip(trip) {
@@ -77,20 +115,27 @@ export function createTripRepository(writeQueue) {
     moveIds([tripId], 'deletedIds');
   }
 
+  /** Replaces the index with one that names only `storedIds`, as deleted. */
+  function markAllDeleted(storedIds) {
+    updateIndex({ activeId: null, finishedIds: [], deletedIds: storedIds });
+  }
+
   /**
    * Removes the records and points of those `tripIds` that are marked deleted.
    * The mark outlives the data, so an interrupted purge resumes at the next launch.
    */
   async function purgeTrips(tripIds) {
-    const purgedIds = tripIds.filter(id => index.deletedIds.includes(id));
-    if (purgedIds.length === 0) {
+    if (tripIds.length === 0) {
       return;
     }
     const keys = await writeQueue.listKeys();
+    // The marks are read after the await, during which Undo may remove one.
+    const deletedIds = new Set(index.deletedIds);
+    const purgedIds = new Set(tripIds.filter(id => deletedIds.has(id)));
     keys
-      .filter(key => purgedIds.includes(parseTripId(key)))
+      .filter(key => purgedIds.has(parseTripId(key)))
       .forEach(writeQueue.removeValue);
-    if (await writeQueue.flushWrites()) {
+    if (purgedIds.size > 0 && (await writeQueue.flushWrites())) {
       updateIndex({ deletedIds: excludeIds(index.deletedIds, purgedIds) });
     }
   }
@@ -99,10 +144,12 @@ export function createTripRepository(writeQueue) {
     loadIndex,
     loadTrips,
     getFinishedIds,
+    getDeletedIds,
     saveTrip,
     markActive,
     markFinished,
     markDeleted,
+    markAllDeleted,
     purgeTrips,
   };
 }

@@ -2,10 +2,7 @@ import {
   computeBatteryResult,
   getTripConditions,
 } from '../simulation/tripResult';
-import {
-  liveTripChanged,
-  selectPauseReason,
-} from '../store/slices/liveTripSlice';
+import { liveTripChanged } from '../store/slices/liveTripSlice';
 import { selectSettings } from '../store/slices/settingsSlice';
 import { getFormatter } from '../utils/formatter';
 import { createSignalMonitor } from './signalMonitor';
@@ -13,6 +10,8 @@ import { createSignalMonitor } from './signalMonitor';
 /** Feeds fixes and ticks to `session`, and publishes its figures to the store. */
 export function createLiveTripPublisher(session, { store, services, onSave }) {
   let signalMonitor = createSignalMonitor(services.clock);
+
+  const getCurrentSettings = () => selectSettings(store.getState());
 
   function publishFigures() {
     const totals = session.getTotals();
@@ -26,19 +25,18 @@ export function createLiveTripPublisher(session, { store, services, onSave }) {
     );
   }
 
-  function saveProgress() {
-    const state = store.getState();
-    const tripState =
-      selectPauseReason(state) === null ? 'recording' : 'paused';
-    const { route } = session.saveTrip(tripState, selectSettings(state));
-    store.dispatch(liveTripChanged({ route: Object.freeze(route) }));
+  function publishSave() {
+    store.dispatch(
+      liveTripChanged({ route: Object.freeze(session.getRoute()) }),
+    );
     onSave();
   }
 
   function handleTick() {
     publishFigures();
     if (session.isSaveDue()) {
-      saveProgress();
+      session.saveProgress(getCurrentSettings());
+      publishSave();
     }
   }
 
@@ -59,7 +57,11 @@ export function createLiveTripPublisher(session, { store, services, onSave }) {
       }),
     );
     publishFigures();
-    saveProgress();
+    session.saveTrip(
+      pauseReason === null ? 'recording' : 'paused',
+      getCurrentSettings(),
+    );
+    publishSave();
   }
 
   function getNotificationContent({ isPaused }) {
@@ -70,7 +72,7 @@ export function createLiveTripPublisher(session, { store, services, onSave }) {
       getTripConditions(draft),
     );
     const formatter = getFormatter(
-      selectSettings(store.getState()).units,
+      getCurrentSettings().units,
       services.deviceLocale,
     );
     return {

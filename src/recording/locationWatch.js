@@ -12,6 +12,14 @@ export function createLocationWatch(
   let clearWatch = null;
   let lastEventMillis;
   let isRefused = false;
+  let isReportedOff = false;
+
+  function reportSwitchedOn() {
+    if (isReportedOff) {
+      isReportedOff = false;
+      onSwitchChange(false);
+    }
+  }
 
   function stopWatch() {
     clearWatch?.();
@@ -26,11 +34,12 @@ export function createLocationWatch(
       onFix(fix) {
         isRefused = false;
         lastEventMillis = clock.getNowMillis();
-        onSwitchChange(false);
+        reportSwitchedOn();
         onFix(fix);
       },
       onRefusal() {
         isRefused = true;
+        isReportedOff = true;
         onSwitchChange(true);
       },
     });
@@ -42,6 +51,10 @@ export function createLocationWatch(
    * watch in the background, so a merely silent one waits for the foreground.
    */
   function restartWatchIfSilent() {
+    // A watch that was not refused shows that location is on, even without a fix.
+    if (!isRefused) {
+      reportSwitchedOn();
+    }
     const silenceMillis = Math.abs(clock.getNowMillis() - lastEventMillis);
     const isRestartDue = isRefused
       ? silenceMillis >= RESTART_INTERVAL_MILLIS

@@ -1,3 +1,5 @@
+import { hideRecordingNotification } from '../store/slices/liveTripSlice';
+import { locationSwitchReported } from '../store/slices/locationAccessSlice';
 import { createLocationWatch } from './locationWatch';
 
 const TICK_INTERVAL_MILLIS = 1000;
@@ -5,12 +7,13 @@ const TICK_INTERVAL_MILLIS = 1000;
 /** Owns what a recording holds on the phone: notification, timer and location watch. */
 export function createRecordingResources(
   services,
-  { onFix, onTick, onSwitchChange },
+  { dispatch, onFix, onTick },
 ) {
   const { appLifecycle, backgroundTimer, recordingNotification } = services;
   const locationWatch = createLocationWatch(services, {
     onFix,
-    onSwitchChange,
+    onSwitchChange: isSwitchedOff =>
+      dispatch(locationSwitchReported({ isSwitchedOff })),
   });
   let stopTimer = null;
 
@@ -38,7 +41,7 @@ export function createRecordingResources(
 
   async function releaseResources() {
     suspendResources();
-    await recordingNotification.hideNotification();
+    await dispatch(hideRecordingNotification());
   }
 
   /** Acquires everything or, when any part fails, nothing. */

@@ -16,9 +16,8 @@ export async function openRecordingSession(
   { clock, tripRepository, trackRepository },
 ) {
   const startMillis = Date.parse(draft.startedAt);
-  const lastSegmentIndex =
-    storedPoints[storedPoints.length - 1]?.segmentIndex ?? -1;
-  const fixFilter = createFixFilter(lastSegmentIndex + 1);
+  let lastPoint = storedPoints[storedPoints.length - 1];
+  const fixFilter = createFixFilter(lastPoint ? lastPoint.segmentIndex + 1 : 0);
   const simulator = createTripSimulator(draft.vehicleSnapshot, draft.climate);
   const routeSampler = createRouteSampler();
   const trackWriter = trackRepository.createTrackWriter(draft.id, storedPoints);
@@ -45,6 +44,7 @@ export async function openRecordingSession(
       const trackPoint = simulator.addPoint(point);
       routeSampler.addPoint(trackPoint);
       trackWriter.appendPoint(trackPoint);
+      lastPoint = point;
     }
     return point !== null;
   }
@@ -57,22 +57,43 @@ export async function openRecordingSession(
     return unsavedS > 0 && Math.max(unsavedS, sinceSaveS) >= SAVE_INTERVAL_S;
   }
 
-  /** Queues the points and the trip record. Returns `{ trip, route }`. */
-  function saveTrip(state, settings) {
-    const totals = simulator.getTotals();
-    const route = routeSampler.getRoute();
-    const endMillis = clock.getNowMillis();
+  /** Returns true when the track gained a chunk. */
+  function savePoints() {
+    lastSave = {
+      timestampMillis: clock.getNowMillis(),
+      durationS: simulator.getTotals().durationS,
+    };
+    return trackWriter.flushPoints();
+  }
+
+  function saveRecord(state, settings) {
     const trip = createTripRecord(draft, {
       state,
-      endMillis,
-      totals,
-      route,
+      // Not the clock's time: a paused or restored trip can be stopped days later.
+      endMillis: startMillis + (lastPoint?.t ?? 0) * 1000,
+      totals: simulator.getTotals(),
+      route: routeSampler.getRoute(),
       settings,
     });
-    trackWriter.flushPoints();
     tripRepository.saveTrip(trip);
-    lastSave = { timestampMillis: endMillis, durationS: totals.durationS };
-    return { trip, route };
+    return trip;
+  }
+
+  /** Queues the points and the trip record, and returns the record. */
+  function saveTrip(state, settings) {
+    savePoints();
+    return saveRecord(state, settings);
+  }
+
+  /**
+   * The periodic save. iOS keeps all values of up to 1,024 characters in one file
+   * and rewrites it whole, so the record is written only once for each chunk.
+   */
+  function saveProgress(settings) {
+    const hasNewChunk = savePoints();
+    if (hasNewChunk) {
+      saveRecord('recording', settings);
+    }
   }
 
   return {
@@ -81,6 +102,8 @@ export async function openRecordingSession(
     addFix,
     isSaveDue,
     saveTrip,
+    saveProgress,
+    getRoute: routeSampler.getRoute,
     getReading: simulator.getReading,
     getTotals: simulator.getTotals,
   };

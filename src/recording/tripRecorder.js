@@ -7,10 +7,10 @@ import {
 } from '../store/slices/liveTripSlice';
 import {
   checkLocationPermission,
-  locationSwitchReported,
+  refreshLocationPermission,
 } from '../store/slices/locationAccessSlice';
 import { selectSettings } from '../store/slices/settingsSlice';
-import { listTripsInHistory } from '../store/tripThunks';
+import { listTripsInHistory, purgeDeletedTrip } from '../store/tripThunks';
 import { createTripDraft } from '../trips/tripRecord';
 import { createCommandSerializer } from './commandSerializer';
 import { createLiveTripPublisher } from './liveTripPublisher';
@@ -33,11 +33,13 @@ export function createTripRecorder({
   const serializeCommand = createCommandSerializer();
   /** `{ session, publisher }` of the trip in progress, or null. */
   let activeTrip = null;
+  let isNotificationUpdateQueued = false;
 
   const isRecording = () =>
     activeTrip !== null && selectIsRecording(getState());
 
   const resources = createRecordingResources(services, {
+    dispatch,
     onFix(fix) {
       if (isRecording()) {
         activeTrip.publisher.handleFix(fix);
@@ -49,12 +51,11 @@ export function createTripRecorder({
         verifyPermission();
       }
     },
-    onSwitchChange: isSwitchedOff =>
-      dispatch(locationSwitchReported({ isSwitchedOff })),
   });
 
   // Serialized, because an update after Stop would restart the Android service.
   const updateNotification = serializeCommand(async () => {
+    isNotificationUpdateQueued = false;
     const isPaused = selectPauseReason(getState()) === 'user';
     if (isRecording() || isPaused) {
       await recordingNotification
@@ -65,6 +66,14 @@ export function createTripRecorder({
     }
   });
 
+  // A burst of late fixes causes many saves, and Android drops rapid updates.
+  function queueNotificationUpdate() {
+    if (!isNotificationUpdateQueued) {
+      isNotificationUpdateQueued = true;
+      updateNotification();
+    }
+  }
+
   async function openTrip(draft, storedPoints) {
     const session = await openRecordingSession(draft, storedPoints, {
       clock,
@@ -74,7 +83,7 @@ export function createTripRecorder({
     const publisher = createLiveTripPublisher(session, {
       store,
       services,
-      onSave: updateNotification,
+      onSave: queueNotificationUpdate,
     });
     return { session, publisher };
   }
@@ -98,14 +107,8 @@ export function createTripRecorder({
 
   async function closeTrip() {
     activeTrip = null;
-    try {
-      await Promise.all([
-        writeQueue.flushWrites(),
-        resources.releaseResources(),
-      ]);
-    } finally {
-      dispatch(liveTripEnded());
-    }
+    await Promise.all([writeQueue.flushWrites(), resources.releaseResources()]);
+    dispatch(liveTripEnded());
   }
 
   /** Resolves to true when a trip is in progress afterwards. */
@@ -139,7 +142,10 @@ export function createTripRecorder({
 
   /** Rechecks the location permission, and pauses a recording that has lost it. */
   async function verifyPermission() {
-    if (!(await dispatch(checkLocationPermission()))) {
+    const { payload: permission, error } = await dispatch(
+      refreshLocationPermission(),
+    );
+    if (!error && permission !== 'granted') {
       await pauseForPermission();
     }
   }
@@ -157,7 +163,7 @@ export function createTripRecorder({
     if (!activeTrip) {
       return null;
     }
-    const { trip } = activeTrip.session.saveTrip(
+    const trip = activeTrip.session.saveTrip(
       'finished',
       selectSettings(getState()),
     );
@@ -168,13 +174,13 @@ export function createTripRecorder({
 
   const discardRecording = serializeCommand(async () => {
     if (activeTrip) {
-      const { trip } = activeTrip.session.saveTrip(
+      const trip = activeTrip.session.saveTrip(
         'discarded',
         selectSettings(getState()),
       );
       tripRepository.markDeleted(trip.id);
       await closeTrip();
-      await tripRepository.purgeTrips([trip.id]);
+      await dispatch(purgeDeletedTrip(trip.id));
     }
   });
 

@@ -10,7 +10,6 @@ export async function recoverActiveTrip(
   // The record is written before the index, so it may be one state ahead.
   if (trip?.state === 'discarded') {
     tripRepository.markDeleted(tripId);
-    await tripRepository.purgeTrips([tripId]);
     return;
   }
   if (!trip || trip.state === 'finished') {

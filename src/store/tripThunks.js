@@ -1,3 +1,4 @@
+import { createAsyncThunk } from '@reduxjs/toolkit';
 import {
   selectTripById,
   tripRemoved,
@@ -14,9 +15,13 @@ export function loadFinishedTrips() {
     dispatch(tripsLoadStarted());
     try {
       const tripIds = tripRepository.getFinishedIds();
-      const trips = await tripRepository.loadTrips(tripIds);
+      const storedTrips = await tripRepository.loadTrips(tripIds);
+      // Trips can be deleted while their records are being read.
+      const finishedIds = new Set(tripRepository.getFinishedIds());
+      const trips = storedTrips.filter(({ id }) => finishedIds.has(id));
+      const expectedCount = tripIds.filter(id => finishedIds.has(id)).length;
       dispatch(
-        tripsLoaded({ trips, unreadableCount: tripIds.length - trips.length }),
+        tripsLoaded({ trips, unreadableCount: expectedCount - trips.length }),
       );
     } catch {
       dispatch(tripsLoadFailed());
@@ -62,7 +67,11 @@ export function deleteTrip(tripId) {
   };
 }
 
-export function purgeDeletedTrip(tripId) {
-  return (_dispatch, _getState, { tripRepository }) =>
-    tripRepository.purgeTrips([tripId]);
-}
+/** Never rejects: the trips stay marked deleted, and every launch tries again. */
+export const purgeDeletedTrips = createAsyncThunk(
+  'trips/purgeDeleted',
+  (tripIds, { extra: { tripRepository } }) =>
+    tripRepository.purgeTrips(tripIds),
+);
+
+export const purgeDeletedTrip = tripId => purgeDeletedTrips([tripId]);

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
 const initialState = {
   /** The fields that were fixed at Start, or null when no trip is in progress. */
@@ -37,3 +37,10 @@ export const selectHasLiveTrip = state => state.liveTrip.trip !== null;
 export const selectPauseReason = state => state.liveTrip.pauseReason;
 export const selectIsRecording = state =>
   selectHasLiveTrip(state) && selectPauseReason(state) === null;
+
+/** Never rejects: a trip must end even when its notification reports an error. */
+export const hideRecordingNotification = createAsyncThunk(
+  'liveTrip/hideNotification',
+  (_, { extra: { services } }) =>
+    services.recordingNotification.hideNotification(),
+);

@@ -1,4 +1,10 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+
+/** Never rejects: after a failed check, the last known permission stays. */
+export const refreshLocationPermission = createAsyncThunk(
+  'locationAccess/refreshPermission',
+  (_, { extra: { services } }) => services.locationPermission.checkStatus(),
+);
 
 export const locationAccessSlice = createSlice({
   name: 'locationAccess',
@@ -10,12 +16,6 @@ export const locationAccessSlice = createSlice({
     isPreciseLocationRefused: false,
   },
   reducers: {
-    permissionChecked(state, { payload: permission }) {
-      // On Android only a request reports 'blocked'; a check says 'requestable'.
-      if (state.permission !== 'blocked' || permission !== 'requestable') {
-        state.permission = permission;
-      }
-    },
     permissionAnswered(state, { payload: permission }) {
       state.isPreciseLocationRefused =
         state.permission === 'approximate' && permission === 'approximate';
@@ -25,9 +25,20 @@ export const locationAccessSlice = createSlice({
       state.isSwitchedOff = isSwitchedOff;
     },
   },
+  extraReducers(builder) {
+    builder.addCase(
+      refreshLocationPermission.fulfilled,
+      (state, { payload: permission }) => {
+        // On Android only a request reports 'blocked'; a check says 'requestable'.
+        if (state.permission !== 'blocked' || permission !== 'requestable') {
+          state.permission = permission;
+        }
+      },
+    );
+  },
 });
 
-const { permissionChecked, permissionAnswered } = locationAccessSlice.actions;
+const { permissionAnswered } = locationAccessSlice.actions;
 export const { locationSwitchReported } = locationAccessSlice.actions;
 
 /** The permission, or 'switchedOff' when it is granted but location is off. */
@@ -36,13 +47,10 @@ export function selectLocationAccess(state) {
   return permission === 'granted' && isSwitchedOff ? 'switchedOff' : permission;
 }
 
-/** Resolves to true when precise location is granted. */
+/** Resolves to true when precise location is granted. Rejects when the check fails. */
 export function checkLocationPermission() {
-  return async (dispatch, _, { services }) => {
-    const permission = await services.locationPermission.checkStatus();
-    dispatch(permissionChecked(permission));
-    return permission === 'granted';
-  };
+  return async dispatch =>
+    (await dispatch(refreshLocationPermission()).unwrap()) === 'granted';
 }
 
 /** Shows the system prompt, or the system settings where no prompt can help. */

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -28,3 +28,9 @@ export const { launchStatusChanged, writeFailureChanged } =
 export const selectLaunchStatus = state => state.storage.launchStatus;
 export const selectCorruptKey = state => state.storage.corruptKey;
 export const selectIsWriteFailing = state => state.storage.isWriteFailing;
+
+/** Never rejects: every launch tries again. */
+export const removeSharedFiles = createAsyncThunk(
+  'storage/removeSharedFiles',
+  (_, { extra: { services } }) => services.fileSharing.removeSharedFiles(),
+);
