@@ -61,6 +61,12 @@ strong {
   scrollbar-width: none;
 }
 
+/* A phone keeps a covered screen laid out. At size 0, FlashList would render every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .phone input {
   min-width: 0;
   outline: none;
