@@ -39,14 +39,22 @@ test('reads the name, start time, position, speed and altitude', async () => {
 });
 
 test.each([
-  ['GPX 1.0 speed elements', text => text.replace(/<\/?extensions>/g, '')],
+  [
+    'GPX 1.1 speed extensions',
+    text =>
+      text.replace(
+        /<speed>(.*?)<\/speed>/g,
+        '<extensions><tpx:TrackPointExtension><tpx:speed>$1</tpx:speed></tpx:TrackPointExtension></extensions>',
+      ),
+  ],
+  ['fractional seconds', text => text.replace(/Z</g, '.000Z<')],
   ['namespace prefixes', text => text.replace(/<(\/?)(?=[a-z])/g, '<$1g:')],
   ['a time offset', text => text.replace(/T10(.+?)Z/g, 'T05$1-05:00')],
   [
     'an offset without a colon',
     text => text.replace(/T10(.+?)Z/g, 'T12$1+0200'),
   ],
-  ['times without a zone', text => text.replace(/\.000Z/g, '')],
+  ['times without a zone', text => text.replace(/Z</g, '<')],
   ['a space in place of T', text => text.replace(/T10/g, ' 10')],
   [
     'decimal commas',

@@ -8,7 +8,8 @@ const TRUNCATED_MESSAGE =
   'This file is cut off before its end. Export or download it again.';
 
 function removePrefix(elementName) {
-  return elementName.slice(elementName.indexOf(':') + 1);
+  const colonIndex = elementName.indexOf(':');
+  return colonIndex === -1 ? elementName : elementName.slice(colonIndex + 1);
 }
 
 function hasPosition({ lat, lon }) {

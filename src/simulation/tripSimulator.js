@@ -19,8 +19,15 @@ export function createTripSimulator(vehicle, climate) {
       motion.addStep(step);
       powerW = energy.addStep(step);
     }
+    // Object spread is several times slower on Hermes.
     return {
-      ...point,
+      t: point.t,
+      lat: point.lat,
+      lon: point.lon,
+      speedMs: point.speedMs,
+      altM: point.altM,
+      accuracyM: point.accuracyM,
+      segmentIndex: point.segmentIndex,
       powerW: roundToDecimals(powerW, 0),
       cumWh: roundToDecimals(energy.getTotals().energyWh, 1),
     };

@@ -37,21 +37,19 @@ const VehicleRow = memo(function VehicleListRow({ vehicle }) {
   );
 });
 
-/** A titled group of vehicles in name order; nothing when there are none. */
+/** A titled group of vehicles in name order. */
 export function VehicleGroup({ title, vehicles }) {
   const sortedVehicles = [...vehicles].sort((a, b) =>
     nameCollator.compare(a.name, b.name),
   );
   return (
-    vehicles.length > 0 && (
-      <>
-        <SectionTitle title={title} />
-        <RowGroup>
-          {sortedVehicles.map(vehicle => (
-            <VehicleRow key={vehicle.id} vehicle={vehicle} />
-          ))}
-        </RowGroup>
-      </>
-    )
+    <>
+      <SectionTitle title={title} />
+      <RowGroup>
+        {sortedVehicles.map(vehicle => (
+          <VehicleRow key={vehicle.id} vehicle={vehicle} />
+        ))}
+      </RowGroup>
+    </>
   );
 }

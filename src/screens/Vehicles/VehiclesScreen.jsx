@@ -6,12 +6,35 @@ import { MessageCard } from '../../components/common/MessageCard';
 import { SearchField } from '../../components/common/SearchField';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScreenBody';
+import { ListBody } from '../../components/layout/ScreenBody';
 import { TitleBar } from '../../components/layout/TopBar';
 import { VehicleGroup } from '../../components/vehicles/VehicleGroup';
 import { BODY_TYPES } from '../../config/bodyTypes';
 import { selectAllVehicles } from '../../store/slices/customVehiclesSlice';
 import { matchesQuery } from '../../utils/textSearch';
+
+const CUSTOM_GROUP_TITLE = 'Your vehicles';
+
+const renderGroup = group => <VehicleGroup {...group} />;
+
+function groupVehicles(vehicles) {
+  const referenceGroups = Object.entries(BODY_TYPES).map(
+    ([bodyType, { groupTitle }]) => ({
+      title: groupTitle,
+      vehicles: vehicles.filter(
+        vehicle =>
+          vehicle.kind === 'reference' && vehicle.bodyType === bodyType,
+      ),
+    }),
+  );
+  const customGroup = {
+    title: CUSTOM_GROUP_TITLE,
+    vehicles: vehicles.filter(vehicle => vehicle.kind === 'custom'),
+  };
+  return [customGroup, ...referenceGroups].filter(
+    group => group.vehicles.length > 0,
+  );
+}
 
 function getSearchText({ name, trim = '', bodyType }) {
   return `${name} ${trim} ${BODY_TYPES[bodyType].label}`;
@@ -23,10 +46,8 @@ export function VehiclesScreen({ navigation }) {
   const matches = vehicles.filter(vehicle =>
     matchesQuery(getSearchText(vehicle), query),
   );
-  const customVehicles = matches.filter(vehicle => vehicle.kind === 'custom');
-  const referenceVehicles = matches.filter(
-    vehicle => vehicle.kind === 'reference',
-  );
+  const groups = groupVehicles(matches);
+  const hasCustomVehicles = vehicles.some(({ kind }) => kind === 'custom');
   const openEditor = () => navigation.navigate('VehicleEditor');
 
   return (
@@ -43,15 +64,19 @@ export function VehiclesScreen({ navigation }) {
         </TitleBar>
       }
     >
-      <ScrollBody keyboardDismissMode="on-drag">
+      <ListBody
+        data={groups}
+        renderRow={renderGroup}
+        keyboardDismissMode="on-drag"
+      >
         <SearchField
           label={`Search ${vehicles.length} vehicles`}
           value={query}
           onChange={setQuery}
         />
-        {query === '' && customVehicles.length === 0 && (
+        {query === '' && !hasCustomVehicles && (
           <>
-            <SectionTitle title="Your vehicles" />
+            <SectionTitle title={CUSTOM_GROUP_TITLE} />
             <MessageCard
               icon="car-cog"
               title="No custom vehicles yet"
@@ -59,16 +84,6 @@ export function VehiclesScreen({ navigation }) {
             />
           </>
         )}
-        <VehicleGroup title="Your vehicles" vehicles={customVehicles} />
-        {Object.entries(BODY_TYPES).map(([bodyType, { groupTitle }]) => (
-          <VehicleGroup
-            key={bodyType}
-            title={groupTitle}
-            vehicles={referenceVehicles.filter(
-              vehicle => vehicle.bodyType === bodyType,
-            )}
-          />
-        ))}
         {matches.length === 0 && (
           <EmptyState
             icon="magnify"
@@ -82,7 +97,7 @@ export function VehiclesScreen({ navigation }) {
             />
           </EmptyState>
         )}
-      </ScrollBody>
+      </ListBody>
     </Screen>
   );
 }
