@@ -1,3 +1,9 @@
+import Papa from 'papaparse';
+
+function createFile(name, text) {
+  return { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
+}
+
 /** Operates the preview on a Playwright `page`, as a user would. */
 export function createPreviewDriver(page) {
   const phone = page.getByRole('main');
@@ -30,11 +36,16 @@ export function createPreviewDriver(page) {
   }
 
   function chooseFile(name, text) {
-    return phone.getByLabel('File to import').setInputFiles({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(text),
-    });
+    return phone
+      .getByLabel('File to import')
+      .setInputFiles(createFile(name, text));
+  }
+
+  async function loadTrack(fixes) {
+    await panel
+      .getByLabel('CSV track')
+      .setInputFiles(createFile('track.csv', Papa.unparse(fixes)));
+    await panel.getByText(/^track\.csv/).waitFor();
   }
 
   return {
@@ -48,6 +59,7 @@ export function createPreviewDriver(page) {
     startTrip,
     dragAcross,
     chooseFile,
+    loadTrack,
     openTab: name => findRole('tab', name).click(),
     chooseOption: name => findRole('radio', name).click(),
     fillField: (name, text) => findRole('textbox', name).fill(text),

@@ -51,7 +51,7 @@ function repeatPhases(generatePhases, durationS) {
 }
 
 /** Places `{ speedMs, altM }` rows on a curving road and adds GPS noise. */
-export function generateFixes(rows, seed) {
+function generateFixes(rows, seed) {
   const drawNumber = createSeededRandom(seed);
   const baseHeadingRad = drawNumber(0.9, 2.2);
   const bendPhaseRad = drawNumber(0, 2 * Math.PI);
@@ -105,4 +105,13 @@ export function generateDrive({ seed, durationS }) {
     convertPhasesToRows(phases).slice(0, durationS + 1),
     seed,
   );
+}
+
+/** A mountain descent that recovers more energy than it uses. */
+export function generateDescent() {
+  const phases = [
+    { durationS: 15, speedKmh: 60 },
+    { durationS: 700, speedKmh: 64, gradePct: -6 },
+  ];
+  return generateFixes(convertPhasesToRows(phases, { startAltM: 1400 }), 5);
 }

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import { BODY_TYPES } from '../../src/config/bodyTypes';
 import { filterFixes } from '../../src/simulation/fixFilter';
-import { convertPhasesToRows } from '../../src/simulation/scriptedTrace';
 import {
   customVehicleSaved,
   selectSelectedVehicle,
@@ -10,7 +9,7 @@ import { selectSettings } from '../../src/store/slices/settingsSlice';
 import { saveFinishedTrips } from '../../src/store/tripThunks';
 import { simulateFinishedTrip } from '../../src/trips/tripRecord';
 import { createTimeSlicer } from '../../src/utils/timeSlicer';
-import { generateDrive, generateFixes } from './generatedDrive';
+import { generateDescent, generateDrive } from './generatedDrive';
 
 const SATURDAY = 6;
 const SUNDAY = 0;
@@ -95,10 +94,6 @@ const LONG_NAMED_VAN = {
 
 function generateEdgeCases(now) {
   const fixes = generateDrive({ seed: 7, durationS: 1500 });
-  const descentPhases = [
-    { durationS: 15, speedKmh: 60 },
-    { durationS: 700, speedKmh: 64, gradePct: -6 },
-  ];
   return [
     {
       name: 'Warehouse to the northern depot and back by the coast road',
@@ -107,10 +102,7 @@ function generateEdgeCases(now) {
     },
     {
       name: 'Down from the pass',
-      fixes: generateFixes(
-        convertPhasesToRows(descentPhases, { startAltM: 1400 }),
-        5,
-      ),
+      fixes: generateDescent(),
     },
     {
       name: 'Through the tunnel',

@@ -1,3 +1,5 @@
+import { generateDescent } from '../../dev/seed/generatedDrive';
+
 export const DRIVE_SCENARIOS = {
   async onboarding(app) {
     await app.openPreview();
@@ -82,6 +84,30 @@ export const DRIVE_SCENARIOS = {
     await app.pressButton('Resume');
     await app.findText('Recording').waitFor();
     await app.captureScreen('live-landscape');
+  },
+
+  async descent(app) {
+    await app.openPreview('onboarded&permission=granted&speed=60');
+    await app.loadTrack(generateDescent());
+    await app.startTrip();
+    await app.findText('kWh net recovered').waitFor();
+    await app.setControl('Playback speed', '1');
+    await app.captureScreen('live-net-recovered');
+  },
+
+  async deletedTrip(app) {
+    await app.openPreview('history=1&permission=granted');
+    await app.startTrip();
+    await app.pressButton('Minimise trip');
+    await app.openTab('History');
+    await app.findFirstRow(/drive \d/).click();
+    await app.panel.getByLabel('Ongoing notification').click();
+    await app.pressButton('Minimise trip');
+    await app.pressButton(/ drive /);
+    await app.pressButton('Delete');
+    await app.pressButton('Delete trip');
+    await app.openTab('History');
+    await app.captureScreen('result-deleted');
   },
 
   async launch(app) {

@@ -31,7 +31,7 @@ export const TRIP_SCENARIOS = {
     await app.pressButton('Delete');
     await app.captureScreen('result-delete');
     await app.pressButton('Delete trip');
-    await app.dragAcross(app.findFirstRow(/drive/), 0.8, 0.3);
+    await app.dragAcross(app.findFirstRow(/drive 0?7:55/), 0.8, 0.3);
     await app.captureScreen('history-swiped');
     await app.pressButton('Weekly summary');
     await app.captureScreen('weekly');
@@ -81,6 +81,18 @@ export const TRIP_SCENARIOS = {
     }
   },
 
+  async historyFaults(app) {
+    await app.openPreview('history=3');
+    await Promise.all([
+      app.page.waitForEvent('load'),
+      app.setControl('Corrupt and relaunch', 'trip'),
+    ]);
+    await openHistory(app, 'storageFailure=slowReads');
+    await app.captureScreen('history-loading');
+    await app.findText("1 trip couldn't be read.").waitFor();
+    await app.captureScreen('history-unreadable-trip');
+  },
+
   async gpxImport(app) {
     await openHistory(app, 'onboarded');
     await app.captureScreen('history-empty');
@@ -89,11 +101,12 @@ export const TRIP_SCENARIOS = {
     await app.captureScreen('import-failed');
     await app.pressButton('OK');
     await app.pressButton('Import a GPX file');
-    const fixes = generateDrive({ seed: 2, durationS: 7 * 3600 });
+    const fixes = generateDrive({ seed: 2, durationS: 40 * 3600 });
     await app.chooseFile(
       'holiday.gpx',
       buildGpxText([{ fixes, startMillis: Date.UTC(2026, 6, 4, 8) }]),
     );
+    await app.captureScreen('import-progress');
     await app.findText('Imported 1 trip').waitFor();
     await app.captureScreen('import-finished');
     await app.pressButton('OK');

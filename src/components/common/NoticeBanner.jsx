@@ -21,8 +21,12 @@ export function NoticeBanner({
     >
       <Icon name={icon} color={tone} />
       <FlexColumn accessible role="alert" aria-live="polite">
-        <Typography variant="caption" color={tone}>
-          <Typography variant="captionStrong" color={tone}>
+        <Typography variant="caption" color={tone} maxFontSizeMultiplier={1.4}>
+          <Typography
+            variant="captionStrong"
+            color={tone}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Typography>{' '}
           {message}

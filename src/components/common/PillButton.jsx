@@ -19,7 +19,7 @@ export function PillButton({ label, trailingIcon, disabled, onPress }) {
         gap={2}
         style={[styles.pill, { backgroundColor: colors.surfaceVariant }]}
       >
-        <Typography variant="captionStrong" maxFontSizeMultiplier={1.15}>
+        <Typography variant="captionStrong" maxFontSizeMultiplier={1.3}>
           {label}
         </Typography>
         {trailingIcon && <Icon name={trailingIcon} size={18} />}

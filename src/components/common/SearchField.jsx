@@ -10,6 +10,7 @@ export function SearchField({ label, value, onChange }) {
       placeholder={label}
       placeholderTextColor={colors.onSurfaceVariant}
       autoCorrect={false}
+      maxFontSizeMultiplier={1.3}
       value={value}
       onChangeText={onChange}
       clearAccessibilityLabel="Clear search"

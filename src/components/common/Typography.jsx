@@ -9,7 +9,8 @@ const MAX_FONT_SCALES = {
   headline: 1.2,
   title: 1.3,
   figure: 1.5,
-  barTitle: 1.4,
+  barTitle: 1.6,
+  section: 1.75,
 };
 
 /** `color` names a theme colour. */

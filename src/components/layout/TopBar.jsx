@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SCREEN_PADDING } from '../../config/theme';
 import { IconAction } from '../common/IconAction';
-import { FlexColumn, Row } from '../common/Row';
+import { FlexColumn, Row, SpacedRow } from '../common/Row';
 import { Caption, Typography } from '../common/Typography';
 import { BrandMark } from './BrandMark';
 
@@ -25,7 +25,12 @@ export function TopBar({
       />
       <FlexColumn>
         {title && (
-          <Typography role="heading" variant={titleVariant} numberOfLines={1}>
+          <Typography
+            role="heading"
+            variant={titleVariant}
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+          >
             {title}
           </Typography>
         )}
@@ -43,19 +48,12 @@ export function TopBar({
 /** The bar of a tab's first screen. */
 export function TitleBar({ title, children }) {
   return (
-    <Row gap={0} style={styles.bar}>
-      <FlexColumn>
-        <Typography
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
-        >
-          {title}
-        </Typography>
-      </FlexColumn>
+    <SpacedRow style={[styles.bar, styles.titleBar]}>
+      <Typography role="heading" variant="title">
+        {title}
+      </Typography>
       {children}
-    </Row>
+    </SpacedRow>
   );
 }
 
@@ -75,5 +73,6 @@ export function BrandBar({ children }) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, paddingHorizontal: SCREEN_PADDING },
+  titleBar: { alignContent: 'center' },
   pushedBar: { paddingHorizontal: 8 },
 });
