@@ -1,11 +1,12 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { ToastProvider } from './src/components/common/Toast';
 import { darkTheme, lightTheme } from './src/config/theme';
-import { RuntimeContext } from './src/hooks/useRuntime';
+import { RuntimeContext, useServices } from './src/hooks/useRuntime';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { LaunchGate } from './src/screens/Launch/LaunchGate';
 import { RenderErrorBoundary } from './src/screens/Launch/RenderErrorBoundary';
@@ -17,10 +18,15 @@ const PAPER_SETTINGS = {
 };
 
 function ThemedApp() {
+  const { systemAppearance } = useServices();
   const systemScheme = useColorScheme();
   const themeSetting = useSelector(state => state.settings.theme);
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    systemAppearance.applyTheme(themeSetting);
+  }, [systemAppearance, themeSetting]);
 
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>

@@ -6,6 +6,7 @@ import {
   launchApp,
   openTab,
   pressButton,
+  pressSystemBack,
   runAction,
   startTrip,
 } from '../support/appDriver';
@@ -152,9 +153,32 @@ test('discards a short trip on request', async () => {
   expect(screen.getByText(/No trips yet/)).toBeOnTheScreen();
 });
 
-test('withdraws the discard offer once the trip is long enough', async () => {
+test('records nothing while the discard offer is open', async () => {
   const { emitCruise } = await openLiveTrip();
   await pressButton('Stop');
   await emitCruise();
-  expect(screen.queryByText('Keep this short trip?')).toBeNull();
+  await pressButton('Keep');
+  expect(screen.getByText('0.0 km · 0 s')).toBeOnTheScreen();
+});
+
+test('goes on recording when Back dismisses the discard offer', async () => {
+  const { emitCruise } = await openLiveTrip();
+  await pressButton('Stop');
+  await pressSystemBack();
+  await emitCruise();
+  expect(getFigure('Distance')).toBe('2.5 km');
+});
+
+test('Back while Stop is saving leads to Drive with the trip saved', async () => {
+  const { emitCruise, services } = await openLiveTrip();
+  await emitCruise();
+  services.recordingNotification.hideNotification = () =>
+    new Promise(resolve => setTimeout(resolve, 2000));
+
+  await pressButton('Stop');
+  await pressSystemBack();
+  await advanceTime(2000);
+
+  expect(getButton('Start')).toBeEnabled();
+  expect(screen.getByText('Last trip')).toBeOnTheScreen();
 });

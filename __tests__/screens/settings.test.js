@@ -76,12 +76,13 @@ test('heating shows the power that it adds', async () => {
   expect(screen.getByText('Adds 2.5 kW now')).toBeOnTheScreen();
 });
 
-test('applies the dark theme', async () => {
-  await openSettings();
+test('applies the dark theme to the app and the system', async () => {
+  const { services } = await openSettings();
   await chooseOption('Dark');
   expect(screen.getByText('Electricity')).toHaveStyle({
     color: DARK_COLORS.onSurface,
   });
+  expect(services.systemAppearance.getTheme()).toBe('dark');
 });
 
 test('keeps the price for a currency of similar value', async () => {

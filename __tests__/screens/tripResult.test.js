@@ -8,6 +8,7 @@ import {
   moveSlider,
   openTrip,
   pressButton,
+  pressSystemBack,
   runAction,
 } from '../support/appDriver';
 import { selectTrips } from '../../src/store/slices/tripsSlice';
@@ -115,6 +116,14 @@ test('a new name shows in History', async () => {
   await pressButton('Save');
   await pressButton('Back');
   expect(getButton('School run')).toBeOnTheScreen();
+});
+
+test('Back keeps a typed name in its dialog', async () => {
+  await openResult({});
+  await pressButton('Rename');
+  await fillField('Trip name', 'School run');
+  await pressSystemBack();
+  expect(screen.getByDisplayValue('School run')).toBeOnTheScreen();
 });
 
 test('refuses an empty name', async () => {

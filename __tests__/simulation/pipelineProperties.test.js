@@ -3,10 +3,7 @@ import { compareVehicles } from '../../src/simulation/comparison';
 import { createFixFilter } from '../../src/simulation/fixFilter';
 import { buildSteps } from '../../src/simulation/motionStep';
 import { computeBatteryResult } from '../../src/simulation/tripResult';
-import {
-  createTripSimulator,
-  simulateTrip,
-} from '../../src/simulation/tripSimulator';
+import { createTripSimulator } from '../../src/simulation/tripSimulator';
 import {
   WINTER_CLIMATE,
   buildFix,
@@ -14,6 +11,7 @@ import {
   simulateFixes,
 } from '../support/fixBuilders';
 import { TEST_CAR } from '../support/testCar';
+import { simulateTrip } from '../support/simulateTrip';
 
 const RUN_OPTIONS = { seed: 27, numRuns: 300 };
 const CONDITIONS = {

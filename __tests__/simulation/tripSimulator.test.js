@@ -1,8 +1,5 @@
 import { createFixFilter, filterFixes } from '../../src/simulation/fixFilter';
-import {
-  createTripSimulator,
-  simulateTrip,
-} from '../../src/simulation/tripSimulator';
+import { createTripSimulator } from '../../src/simulation/tripSimulator';
 import { computeBatteryResult } from '../../src/simulation/tripResult';
 import {
   MILD_CLIMATE,
@@ -14,6 +11,7 @@ import {
   simulateFixes,
 } from '../support/fixBuilders';
 import { TEST_CAR } from '../support/testCar';
+import { simulateTrip } from '../support/simulateTrip';
 
 const CONDITIONS = {
   vehicle: TEST_CAR,

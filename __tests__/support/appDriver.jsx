@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { BackHandler } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { createTestRuntime } from './testRuntime';
@@ -11,6 +12,13 @@ const PHONE_METRICS = {
 };
 const RENDER_PASS_COUNT = 3;
 const RENDER_PASS_MILLIS = 50;
+
+// Jest runs as iOS, whose BackHandler ignores its listeners.
+const backListeners = new Set();
+BackHandler.addEventListener = (_, listener) => {
+  backListeners.add(listener);
+  return { remove: () => backListeners.delete(listener) };
+};
 
 export function advanceTime(durationMillis) {
   return act(() => jest.advanceTimersByTimeAsync(durationMillis));
@@ -59,6 +67,13 @@ export const chooseOption = name =>
 export const toggleSwitch = name =>
   pressElement(screen.getByRole('switch', { name }));
 
+/** Android's Back: the newest listener that returns true consumes it. */
+export function pressSystemBack() {
+  return runAction(() =>
+    [...backListeners].reverse().some(listener => listener()),
+  );
+}
+
 export function getField(label) {
   return screen
     .getAllByLabelText(label)
@@ -71,7 +86,11 @@ export function fillField(label, text) {
 
 export function moveSlider(label, value) {
   return runAction(() =>
-    fireEvent(screen.getByLabelText(label), 'valueChange', value),
+    fireEvent(
+      screen.getByLabelText(label).findByType('RNCSlider'),
+      'valueChange',
+      value,
+    ),
   );
 }
 

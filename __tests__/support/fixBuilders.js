@@ -1,6 +1,6 @@
 import { filterFixes } from '../../src/simulation/fixFilter';
-import { simulateTrip } from '../../src/simulation/tripSimulator';
 import { TEST_CAR } from './testCar';
+import { simulateTrip } from './simulateTrip';
 
 // One degree of latitude on a sphere with a radius of 6,371 km.
 const METRES_PER_DEGREE = 111194.93;

@@ -1,4 +1,3 @@
-import { simulateTrip } from '../../src/simulation/tripSimulator';
 import { selectLiveTrip } from '../../src/store/slices/liveTripSlice';
 import { selectLaunchStatus } from '../../src/store/slices/storageSlice';
 import {
@@ -7,6 +6,7 @@ import {
   selectUnreadableTripCount,
 } from '../../src/store/slices/tripsSlice';
 import { createTestRuntime, flushPromises } from './testRuntime';
+import { simulateTrip } from './simulateTrip';
 
 export const ALL_RESOURCES = {
   watchCount: 1,

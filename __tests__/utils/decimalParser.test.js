@@ -17,6 +17,7 @@ describe.each(['.', ','])(
       ['1.234,5', 1234.5],
       ['1,00,000', 100000],
       ['-10', -10],
+      ['\u0667\u066b\u06f5', 7.5],
       ['− 10', -10],
     ])('reads %j as %d', (text, expected) => {
       expect(parseDecimal(text, decimalSeparator)).toBe(expected);

@@ -35,6 +35,11 @@ function createFakeScreenWakeLock() {
   return { isScreenKeptAwake: getValue, setScreenKeptAwake: setValue };
 }
 
+function createFakeSystemAppearance() {
+  const { getValue, setValue } = createObservable('system');
+  return { getTheme: getValue, applyTheme: setValue };
+}
+
 function createFakeHaptics() {
   const { getValue, setValue } = createObservable(null);
   return { getLastFeedback: getValue, triggerFeedback: setValue };
@@ -70,6 +75,7 @@ export function createFakeServices({
     locationSource,
     recordingNotification: createFakeRecordingNotification(),
     screenWakeLock: createFakeScreenWakeLock(),
+    systemAppearance: createFakeSystemAppearance(),
     TileMap: null,
   };
 }

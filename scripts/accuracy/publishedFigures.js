@@ -1,9 +1,7 @@
 import path from 'node:path';
 import * as yup from 'yup';
+import { CHARGING_EFFICIENCY } from '../../src/simulation/yearlySavings';
 import { readTable } from '../inputFiles';
-
-// Median ratio of battery (DC) to wall (AC) energy in 174 EPA certificates.
-const CHARGING_EFFICIENCY = 0.885;
 
 const requiredNumber = yup.number().required().positive();
 const epaNumber = yup.number().when('testWeightLb', {

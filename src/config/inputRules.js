@@ -17,7 +17,7 @@ export const CARBON_RULE = {
 };
 
 export const BATTERY_START_RULE = {
-  label: 'Battery at start',
+  label: 'Start level',
   unit: createScaledUnit('%'),
   min: 1,
   max: 100,

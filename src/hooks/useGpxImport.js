@@ -17,6 +17,7 @@ export function useGpxImport() {
   const store = useStore();
   const { filePicker } = useServices();
   const abortControllerRef = useRef(null);
+  const isPickingRef = useRef(false);
   const [importState, setImportState] = useState(null);
   const [progress, setProgress] = useState(0);
 
@@ -43,10 +44,16 @@ export function useGpxImport() {
   }
 
   async function startImport() {
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     try {
-      const file = await filePicker.pickFile();
+      const file = await filePicker.pickFile().finally(() => {
+        isPickingRef.current = false;
+      });
       if (file) {
         await importFile(file, signal);
       }

@@ -1,4 +1,4 @@
-import { useTypeface } from '@shopify/react-native-skia';
+import { loadData, Skia } from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 import boldFont from '../../assets/fonts/Inter-Bold.ttf';
 import regularFont from '../../assets/fonts/Inter-Regular.ttf';
@@ -12,17 +12,19 @@ import { useFormatter } from './useFormatter';
 
 const MISSING_GLYPH_ID = 0;
 
-/** The task that renders `{ pngBase64, description }`. Its value is null until the fonts load. */
+function loadTypeface(font) {
+  return loadData(font, data => Skia.Typeface.MakeFreeTypeFaceFromData(data));
+}
+
+/** The task that renders the card as `{ pngBase64, description }`. */
 export function useShareCard(trip) {
   const formatter = useFormatter();
-  const regular = useTypeface(regularFont);
-  const bold = useTypeface(boldFont);
 
   return useAsyncTask(
-    useCallback(() => {
-      if (!regular || !bold) {
-        return null;
-      }
+    useCallback(async () => {
+      const [regular, bold] = await Promise.all(
+        [regularFont, boldFont].map(loadTypeface),
+      );
       const canDrawText = text =>
         !bold.getGlyphIDs(text).includes(MISSING_GLYPH_ID);
       const content = buildShareCardContent(trip, formatter, canDrawText);
@@ -30,6 +32,6 @@ export function useShareCard(trip) {
         pngBase64: renderShareCardPng(content, { regular, bold }),
         description: describeShareCard(content),
       };
-    }, [bold, formatter, regular, trip]),
+    }, [formatter, trip]),
   );
 }

@@ -7,6 +7,8 @@ import { ImportError } from './ImportError';
 const MAX_TRIP_COUNT = 25000;
 // Another export of the same drive may round its positions differently.
 const DUPLICATE_DISTANCE_TOLERANCE = 0.05;
+// The share of an import's time that parsing takes.
+const PARSING_SHARE = 0.85;
 
 function getStartSecond(trip) {
   return Math.floor(Date.parse(trip.startedAt) / 1000);
@@ -29,17 +31,20 @@ export async function simulateGpxFile(
 ) {
   const { drives, ...skippedCounts } = await readGpxDrives(file, {
     slicer,
-    reportProgress,
+    reportProgress: fraction => reportProgress(fraction * PARSING_SHARE),
   });
   const tripsByStartSecond = groupItems(existingTrips, getStartSecond);
   const simulatedTrips = [];
 
-  for (const drive of drives) {
+  for (const [index, drive] of drives.entries()) {
     const simulatedTrip = await simulateFinishedTrip(drive, {
       vehicle,
       settings,
       slicer,
     });
+    reportProgress(
+      PARSING_SHARE + ((1 - PARSING_SHARE) * (index + 1)) / drives.length,
+    );
     const { trip } = simulatedTrip;
     const simultaneousTrips =
       tripsByStartSecond.get(getStartSecond(trip)) ?? [];

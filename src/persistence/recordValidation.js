@@ -42,7 +42,7 @@ function hasTexts(record, fields) {
   return fields.every(field => typeof record?.[field] === 'string');
 }
 
-export function isVehicle(value) {
+function isVehicle(value) {
   return hasTexts(value, ['id']) && hasNumbers(value, VEHICLE_NUMBER_FIELDS);
 }
 

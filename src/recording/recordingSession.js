@@ -85,10 +85,7 @@ export async function openRecordingSession(
     return saveRecord(state, settings);
   }
 
-  /**
-   * The periodic save. iOS keeps all values of up to 1,024 characters in one file
-   * and rewrites it whole, so the record is written only once for each chunk.
-   */
+  /** The periodic save. The record's totals are only a fallback, so it is written once a chunk. */
   function saveProgress(settings) {
     const hasNewChunk = savePoints();
     if (hasNewChunk) {

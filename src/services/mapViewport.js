@@ -1,17 +1,14 @@
-import { computeDistanceM, RADIANS_PER_DEGREE } from '../simulation/geodesy';
+import {
+  computeDistanceM,
+  RADIANS_PER_DEGREE,
+  wrapLongitudeDeg,
+} from '../simulation/geodesy';
+import { measureRange } from '../simulation/numeric';
 
 // The share of the view's width or height that the route spans.
 const FILL_RATIO = 0.75;
 // About 300 m: keeps GPS jitter from filling the map before the car has moved.
 const MIN_SPAN_DEG = 0.003;
-
-const wrapLongitudeDeg = longitudeDeg => ((longitudeDeg + 540) % 360) - 180;
-
-function measureRange(values) {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  return { center: (min + max) / 2, span: max - min };
-}
 
 /** The map `region` that shows all of `route` in a view of this size, and its scale. */
 export function computeViewport(route, { width, height }) {

@@ -20,6 +20,7 @@ import { iosRecordingNotification } from './iosRecordingNotification';
 import { keyValueStorage } from './keyValueStorage';
 import { locationSource } from './locationSource';
 import { screenWakeLock } from './screenWakeLock';
+import { systemAppearance } from './systemAppearance';
 
 const IS_ANDROID = Platform.OS === 'android';
 
@@ -45,5 +46,6 @@ export const nativeServices = {
     ? createAndroidRecordingNotification()
     : iosRecordingNotification,
   screenWakeLock,
+  systemAppearance,
   TileMap: MAPS_SDK_KEY ? GoogleTileMap : null,
 };

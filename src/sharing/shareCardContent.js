@@ -1,5 +1,5 @@
 import { BODY_TYPES } from '../config/bodyTypes';
-import { computeTripResult } from '../simulation/tripResult';
+import { computeTripResult, hasNetRecovery } from '../simulation/tripResult';
 import { getWallTime } from '../trips/tripTime';
 
 /**
@@ -21,8 +21,9 @@ export function buildShareCardContent(trip, formatter, canDrawText) {
       ? trip.vehicleName
       : `My custom ${BODY_TYPES[bodyType].noun}`,
     energyValue: energy.value,
-    energyUnit:
-      trip.energyWh < 0 ? `${energy.unit} net recovered` : energy.unit,
+    energyUnit: hasNetRecovery(trip)
+      ? `${energy.unit} net recovered`
+      : energy.unit,
     figures: [
       { label: consumption.unit, value: consumption.value },
       {

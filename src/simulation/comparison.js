@@ -37,11 +37,7 @@ export function createVehicleReplayer(
  * orders them as `whPerKm` does, also when `whPerKm` is null.
  */
 export function sortByConsumption(results) {
-  // The index keeps ties in order: Array.prototype.sort is unstable on older Hermes.
-  return results
-    .map((result, index) => ({ result, index }))
-    .sort((a, b) => a.result.energyWh - b.result.energyWh || a.index - b.index)
-    .map(({ result }) => result);
+  return [...results].sort((a, b) => a.energyWh - b.energyWh);
 }
 
 export function compareVehicles(steps, vehicles, conditions) {

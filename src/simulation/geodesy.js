@@ -24,3 +24,7 @@ export function movePosition({ lat, lon }, distanceM, headingRad) {
       (distanceDeg * Math.sin(headingRad)) / Math.cos(lat * RADIANS_PER_DEGREE),
   };
 }
+
+export function wrapLongitudeDeg(longitudeDeg) {
+  return ((longitudeDeg + 540) % 360) - 180;
+}

@@ -11,3 +11,9 @@ export function roundToDecimals(value, decimalCount) {
 export function sumValues(items, getValue) {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+export function measureRange(values) {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return { center: (min + max) / 2, span: max - min };
+}

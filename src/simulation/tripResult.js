@@ -12,6 +12,10 @@ export function computeWhPerKm({ energyWh, distanceM }) {
     : energyWh / (distanceM / 1000);
 }
 
+export function hasNetRecovery({ energyWh }) {
+  return energyWh < 0;
+}
+
 export function computeCost(energyWh, pricePerKwh) {
   return (energyWh / 1000) * pricePerKwh;
 }

@@ -44,9 +44,3 @@ export function createTripSimulator(vehicle, climate) {
 
   return { addPoint, getReading, getTotals };
 }
-
-export function simulateTrip(points, vehicle, climate) {
-  const simulator = createTripSimulator(vehicle, climate);
-  const trackPoints = points.map(simulator.addPoint);
-  return { trackPoints, totals: simulator.getTotals() };
-}

@@ -1,19 +1,10 @@
-import { RADIANS_PER_DEGREE } from '../simulation/geodesy';
+import { RADIANS_PER_DEGREE, wrapLongitudeDeg } from '../simulation/geodesy';
+import { measureRange } from '../simulation/numeric';
 
 // About 100 m: keeps GPS jitter from filling the frame before the car has moved.
 const MIN_SPAN_DEG = 0.001;
 const THUMBNAIL_POINT_COUNT = 16;
 export const THUMBNAIL_SIZE = 100;
-
-function wrapLongitudeDeg(longitudeDeg) {
-  return ((longitudeDeg + 540) % 360) - 180;
-}
-
-function measureExtent(values) {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  return { center: (min + max) / 2, span: Math.max(max - min, MIN_SPAN_DEG) };
-}
 
 /** Adds `x` and `y` to each coordinate: north up, true to scale, centred in the frame. */
 export function projectRoute(route, { width, height, padding }) {
@@ -25,11 +16,11 @@ export function projectRoute(route, { width, height, padding }) {
   const eastings = route.map(
     ({ lon }) => wrapLongitudeDeg(lon - origin.lon) * longitudeScale,
   );
-  const horizontal = measureExtent(eastings);
-  const vertical = measureExtent(route.map(({ lat }) => lat));
+  const horizontal = measureRange(eastings);
+  const vertical = measureRange(route.map(({ lat }) => lat));
   const scale = Math.min(
-    (width - 2 * padding) / horizontal.span,
-    (height - 2 * padding) / vertical.span,
+    (width - 2 * padding) / Math.max(horizontal.span, MIN_SPAN_DEG),
+    (height - 2 * padding) / Math.max(vertical.span, MIN_SPAN_DEG),
   );
   return route.map((coordinate, index) => ({
     ...coordinate,

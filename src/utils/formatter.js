@@ -24,8 +24,13 @@ function formatSigned(numberFormat, value) {
     return DASH;
   }
   const text = numberFormat.format(Math.abs(value));
-  const isRoundedToZero = !/[1-9]/.test(text);
-  return value < 0 && !isRoundedToZero ? MINUS_SIGN + text : text;
+  const isNegative = value < 0 && text !== numberFormat.format(0);
+  return isNegative ? MINUS_SIGN + text : text;
+}
+
+/** A quantity without a unit. */
+export function createPlainQuantity(text) {
+  return { value: text, unit: '', text };
 }
 
 /** Two decimals below 1, one below 1,000, and none above. */
@@ -84,7 +89,7 @@ export const getFormatter = weakMapMemoize((unitSystemName, locale) => {
       maxDecimalCount,
       currency,
     );
-    return createQuantity(formatSigned(numberFormat, amount), '', '');
+    return createPlainQuantity(formatSigned(numberFormat, amount));
   }
 
   return {

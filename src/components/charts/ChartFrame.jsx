@@ -43,17 +43,10 @@ export function ChartFrame({
   yLabels,
   xLabels,
   children,
-  ...viewProps
 }) {
   const { colors } = useTheme();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
-      style={styles.frame}
-      {...viewProps}
-    >
+    <View accessible role="img" aria-label={description} style={styles.frame}>
       <View style={[styles.yAxis, { height: height + LABEL_HEIGHT }]}>
         {yLabels.map(label => (
           <AxisLabel key={label}>{label}</AxisLabel>

@@ -3,6 +3,7 @@ import {
   LinearGradient,
   Path,
 } from '@shopify/react-native-skia';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -67,6 +68,7 @@ export function LineChart({
 }) {
   const { colors } = useTheme();
   const [{ width }, handleLayout] = useLayoutSize();
+  const plotLeftRef = useRef(0);
   const yTicks = computeAxisTicks(
     points.map(({ y }) => y),
     minYSpan,
@@ -79,9 +81,14 @@ export function LineChart({
   });
   const markerPixel = marker && convertToPixel(marker);
 
-  // Returns nothing: a true result from onResponderGrant would block scrolling on Android.
-  function handleTouch({ nativeEvent }) {
-    onScrub(clamp(nativeEvent.locationX / width, 0, 1));
+  function continueScrub({ nativeEvent }) {
+    onScrub(clamp((nativeEvent.pageX - plotLeftRef.current) / width, 0, 1));
+  }
+
+  // On Android, a later `locationX` is relative to whichever view is under the finger.
+  function startScrub(event) {
+    plotLeftRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    continueScrub(event);
   }
 
   return (
@@ -94,8 +101,8 @@ export function LineChart({
         style={styles.plot}
         onLayout={handleLayout}
         onStartShouldSetResponder={() => Boolean(onScrub)}
-        onResponderGrant={handleTouch}
-        onResponderMove={handleTouch}
+        onResponderGrant={startScrub}
+        onResponderMove={continueScrub}
       >
         {width > 0 && (
           <AreaPlot

@@ -16,6 +16,7 @@ import {
   convertPowerToFraction,
   ZERO_FRACTION,
 } from './powerRingGeometry';
+import { createPlainQuantity } from '../../utils/formatter';
 
 const SWEEP_DURATION_MILLIS = 800;
 const COMPACT_SIZE = 200;
@@ -117,7 +118,7 @@ export function PowerRing({ powerW, size }) {
         )}
       </View>
       <QuantityText
-        quantity={{ value, text: value }}
+        quantity={createPlainQuantity(value)}
         variant={isCompact ? 'headline' : 'display'}
         color={isRegenerating ? 'success' : 'onSurface'}
       />

@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Caption, Typography } from './Typography';
+import { createPlainQuantity } from '../../utils/formatter';
 
 /** A quantity from the formatter: tabular numerals with a smaller, muted unit. */
 export function QuantityText({ quantity, variant = 'figure', ...textProps }) {
@@ -21,7 +22,7 @@ export function QuantityText({ quantity, variant = 'figure', ...textProps }) {
 
 /** A `quantity`, or a plain `value` text, above its label. */
 export function Figure({ quantity, value, label, variant, color, align }) {
-  const shownQuantity = quantity ?? { value, text: value };
+  const shownQuantity = quantity ?? createPlainQuantity(value);
   return (
     <View
       accessible

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CARD_RADIUS } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
 import { FlexColumn, Row } from './Row';
@@ -15,6 +16,7 @@ export function NoticeBanner({
   action,
 }) {
   const { colors } = useTheme();
+  useAnnouncement(`${title} ${message}`);
   return (
     <Row
       style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -6,8 +7,12 @@ import {
 } from 'react-native';
 import { Dialog, Portal, useTheme } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SCREEN_PADDING } from '../../config/theme';
 import { IconTile } from './Icon';
 import { Typography } from './Typography';
+
+const MAX_WIDTH = 420;
 
 /** A dialog that is open while it is rendered. `children` are its fields and buttons. */
 export function PromptDialog({
@@ -19,6 +24,15 @@ export function PromptDialog({
   children,
 }) {
   const theme = useTheme();
+  const isFocused = useIsFocused();
+  const width = Math.min(
+    useSafeAreaFrame().width - 2 * SCREEN_PADDING,
+    MAX_WIDTH,
+  );
+  // The notification can open another screen while a dialog is up.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Portal theme={theme.screenTheme ?? theme}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -32,9 +46,9 @@ export function PromptDialog({
           <Dialog
             visible
             dismissable={isDismissable}
-            dismissableBackButton
+
             onDismiss={onDismiss}
-            style={styles.dialog}
+            style={[styles.dialog, { width }]}
           >
             <View style={styles.frame}>
               <ScrollView
@@ -66,9 +80,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '94%',
+    maxHeight: '100%',
+    flexShrink: 1,
+    marginVertical: 12,
     borderRadius: 24,
     marginHorizontal: 0,
   },

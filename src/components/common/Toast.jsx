@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTabBarHeight } from '../layout/tabBarMetrics';
 
 const DURATION_MILLIS = 4000;
@@ -25,6 +26,7 @@ export function useToast() {
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const tabBarHeight = useTabBarHeight();
+  useAnnouncement(toast?.message);
 
   const showToast = useCallback(
     nextToast =>

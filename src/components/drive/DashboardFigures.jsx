@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { computeAverageSpeedMs } from '../../simulation/motionTotals';
-import { computeBatteryResult } from '../../simulation/tripResult';
+import {
+  computeBatteryResult,
+  hasNetRecovery,
+} from '../../simulation/tripResult';
 import { formatStopwatch } from '../../utils/timeText';
 import { Card } from '../common/Card';
 import { Figure, FigureRow, QuantityText } from '../common/Figure';
@@ -52,7 +55,7 @@ export function DashboardFigures({
   const result = computeBatteryResult(totals, conditions);
   const speed = formatter.formatSpeed(reading?.speedMs ?? null);
   const consumption = formatter.formatConsumption(result.whPerKm);
-  const isNetRecovered = totals.energyWh < 0;
+  const isNetRecovered = hasNetRecovery(totals);
   const headlineProps = { variant: 'title', align: 'center' };
 
   return (

@@ -1,40 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useRecorderControls } from '../../hooks/useRecorderControls';
 import { isShortTrip } from '../../simulation/motionTotals';
 import {
   selectIsRecording,
   selectLiveTotals,
 } from '../../store/slices/liveTripSlice';
-import { formatTimeSpan } from '../../utils/timeText';
 import { ActionButton } from '../common/ActionButton';
 import { ButtonRow } from '../common/ButtonRow';
-import { PromptDialog } from '../common/PromptDialog';
 import { GrantLocationButton } from './LocationCard';
-
-/** Recording continues behind the offer, which is withdrawn once the trip is long enough. */
-function ShortTripDialog({ onKeep, onDiscard, onDismiss }) {
-  const totals = useSelector(selectLiveTotals);
-  const formatter = useFormatter();
-  if (!isShortTrip(totals)) {
-    return null;
-  }
-  return (
-    <PromptDialog
-      icon="timer-sand"
-      title="Keep this short trip?"
-      message={`${formatter.formatLength(totals.distanceM).text} in ${formatTimeSpan(totals.durationS)} is too little for a useful estimate.`}
-      onDismiss={onDismiss}
-    >
-      <ButtonRow>
-        <ActionButton variant="tonal" label="Keep" onPress={onKeep} />
-        <ActionButton label="Discard" onPress={onDiscard} />
-      </ButtonRow>
-    </PromptDialog>
-  );
-}
+import { ShortTripDialog } from './ShortTripDialog';
 
 function PauseOrResumeButton() {
   const isRecording = useSelector(selectIsRecording);
@@ -69,12 +45,17 @@ function PauseOrResumeButton() {
 export function LiveTripControls() {
   const navigation = useNavigation();
   const store = useStore();
-  const { stopTrip, discardTrip } = useRecorderControls();
-  const [isOfferingDiscard, setIsOfferingDiscard] = useState(false);
+  const { pauseTrip, resumeTrip, stopTrip, discardTrip } =
+    useRecorderControls();
+  const [discardOffer, setDiscardOffer] = useState(null);
+  const [isSaving, setIsSaving] = useState(false);
 
   async function saveTrip() {
+    setDiscardOffer(null);
+    setIsSaving(true);
     const tripId = await stopTrip();
-    if (tripId) {
+    // After Back, `replace` would remove Drive in place of this screen.
+    if (tripId && navigation.isFocused()) {
       navigation.replace('TripResult', { tripId });
     }
   }
@@ -85,10 +66,22 @@ export function LiveTripControls() {
   }
 
   function handleStop() {
-    if (isShortTrip(selectLiveTotals(store.getState()))) {
-      setIsOfferingDiscard(true);
+    const totals = selectLiveTotals(store.getState());
+    if (isShortTrip(totals)) {
+      setDiscardOffer({
+        totals,
+        wasRecording: selectIsRecording(store.getState()),
+      });
+      pauseTrip();
     } else {
       saveTrip();
+    }
+  }
+
+  function dismissOffer() {
+    setDiscardOffer(null);
+    if (discardOffer.wasRecording) {
+      resumeTrip();
     }
   }
 
@@ -100,14 +93,16 @@ export function LiveTripControls() {
           variant="danger"
           icon="stop"
           label="Stop"
+          isBusy={isSaving}
           onPress={handleStop}
         />
       </ButtonRow>
-      {isOfferingDiscard && (
+      {discardOffer && (
         <ShortTripDialog
+          totals={discardOffer.totals}
           onKeep={saveTrip}
           onDiscard={handleDiscard}
-          onDismiss={() => setIsOfferingDiscard(false)}
+          onDismiss={dismissOffer}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { HelperText, TextInput, useTheme } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** An outlined input bound to react-hook-form. `background` names the colour behind it. */
 export function TextField({
@@ -12,6 +13,7 @@ export function TextField({
 }) {
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
+  useAnnouncement(fieldState.error && `${label}: ${fieldState.error.message}`);
   return (
     <View>
       <TextInput

@@ -53,6 +53,8 @@ export const SwipeableTripRow = memo(function TripRow({
   // FlashList recycles an open row for another trip.
   useEffect(() => {
     swipeableRef.current.reset();
+    // `reset` alone leaves the open row's tap-to-close gesture enabled.
+    swipeableRef.current.close();
   }, [trip.id]);
 
   function handleAccessibilityAction({ nativeEvent }) {

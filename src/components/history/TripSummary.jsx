@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Polyline } from 'react-native-svg';
 import { useFormatter } from '../../hooks/useFormatter';
-import { computeCost } from '../../simulation/tripResult';
+import { computeCost, hasNetRecovery } from '../../simulation/tripResult';
 import { THUMBNAIL_SIZE } from '../../trips/routeProjection';
 import { QuantityText } from '../common/Figure';
 import { IconTile } from '../common/Icon';
@@ -38,7 +38,7 @@ function RouteThumbnail({ points }) {
 /** The content of a trip's row. */
 export function TripSummary({ trip, timeText }) {
   const formatter = useFormatter();
-  const isNetRecovered = trip.energyWh < 0;
+  const isNetRecovered = hasNetRecovery(trip);
   const cost = formatter.formatMoney(
     computeCost(trip.energyWh, trip.priceSnapshot),
     trip.currency,

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Card } from '../common/Card';
 import { FigureTable } from '../common/FigureTable';
+import { createPlainQuantity } from '../../utils/formatter';
 
 export function WeekTotalsCard({ weeks }) {
   const formatter = useFormatter();
@@ -10,7 +11,6 @@ export function WeekTotalsCard({ weeks }) {
     label,
     cells: weeks.map(({ totals }) => [formatCell(totals)].flat()),
   });
-  const createPlainQuantity = value => ({ value, text: value });
 
   function formatCosts({ costs }) {
     const shownCosts =

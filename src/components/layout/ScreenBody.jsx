@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useContext } from 'react';
+import { useCallback, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SCREEN_PADDING } from '../../config/theme';
@@ -25,10 +26,19 @@ export function Hero({ style, children }) {
   );
 }
 
+/** Pressing the active tab scrolls the view of the returned ref to its top. */
+function useTabScrollRef() {
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+  return scrollRef;
+}
+
 export function ScrollBody({ hero, children, ...scrollProps }) {
   const paddingBottom = useContext(BodyInsetContext);
+  const scrollRef = useTabScrollRef();
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.grow, { paddingBottom }]}
       {...scrollProps}
@@ -42,6 +52,7 @@ export function ScrollBody({ hero, children, ...scrollProps }) {
 /** A FlashList body. `children` scroll above the rows that `renderRow(item, index)` returns. */
 export function ListBody({ hero, renderRow, children, ...listProps }) {
   const paddingBottom = useContext(BodyInsetContext) + CONTENT_GAP;
+  const scrollRef = useTabScrollRef();
   const renderItem = useCallback(
     ({ item, index }) => (
       <Entrance index={index} style={styles.row}>
@@ -52,6 +63,7 @@ export function ListBody({ hero, renderRow, children, ...listProps }) {
   );
   return (
     <FlashList
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingBottom }}

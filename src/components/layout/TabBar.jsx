@@ -84,6 +84,7 @@ export function TabBar({ state, descriptors, navigation, insets, children }) {
 
   function selectTab(route) {
     haptics.triggerFeedback('selection');
+    navigation.emit({ type: 'tabPress', target: route.key });
     navigation.navigate(route.name);
   }
 

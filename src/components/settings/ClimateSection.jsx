@@ -67,6 +67,7 @@ export function ClimateSection({ settings, onChange }) {
         />
         <NumberSettingRow
           icon="battery-high"
+          title="Battery start level"
           rule={BATTERY_START_RULE}
           message="How full the battery is when a trip begins."
           value={settings.batteryStartPct}

@@ -7,7 +7,7 @@ import { LegendItem } from '../charts/LegendItem';
 import { Card } from '../common/Card';
 import { SpacedRow } from '../common/Row';
 import { CardTitle } from '../common/SectionTitle';
-import { STATUS_COLORS } from './suitabilityText';
+import { STATUS_COLORS } from './suitabilityLabels';
 
 const MAX_BAR_COUNT = 45;
 const MAX_LABEL_COUNT = 4;

@@ -11,7 +11,7 @@ import { SpacedRow } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Caption, Typography } from '../common/Typography';
 import { ValueSlider } from '../common/ValueSlider';
-import { PERIOD_LABELS } from './suitabilityText';
+import { PERIOD_LABELS } from './suitabilityLabels';
 
 const MAX_RESERVE_PCT = 40;
 

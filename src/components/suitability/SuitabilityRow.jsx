@@ -14,7 +14,7 @@ import {
   describeSavings,
   describeVerdict,
   STATUS_COLORS,
-} from './suitabilityText';
+} from './suitabilityLabels';
 
 function SavingsLine({ savings, currency }) {
   const formatter = useFormatter();

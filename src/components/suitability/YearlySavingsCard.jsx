@@ -5,7 +5,7 @@ import { selectSavingsOptions } from '../../store/slices/settingsSlice';
 import { Card } from '../common/Card';
 import { FigureTable } from '../common/FigureTable';
 import { CardTitle } from '../common/SectionTitle';
-import { describeSavings } from './suitabilityText';
+import { describeSavings } from './suitabilityLabels';
 
 export function YearlySavingsCard({ assessment }) {
   const formatter = useFormatter();

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../hooks/useFormatter';
+import { hasNetRecovery } from '../../simulation/tripResult';
 import { Card } from '../common/Card';
 import { LevelBar } from '../common/LevelBar';
 import { FlexColumn, Row, SpacedRow } from '../common/Row';
@@ -30,7 +31,7 @@ export const ComparisonRow = memo(function VehicleResultRow({
     isSelected && { label: 'Selected' },
     vehicle.kind === 'custom' && { label: 'Custom' },
     result.insufficient && { label: 'Battery insufficient', tone: 'error' },
-    result.energyWh < 0 && { label: 'net recovered', tone: 'success' },
+    hasNetRecovery(result) && { label: 'net recovered', tone: 'success' },
   ].filter(Boolean);
 
   return (

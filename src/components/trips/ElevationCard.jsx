@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { clamp } from '../../simulation/numeric';
 import { LineChart } from '../charts/LineChart';
+import { Adjustable } from '../common/Adjustable';
 import { Card } from '../common/Card';
 import { Figure, FigureRow } from '../common/Figure';
 import { MessageCard } from '../common/MessageCard';
@@ -10,8 +11,7 @@ import { CardTitle } from '../common/SectionTitle';
 import { Caption } from '../common/Typography';
 
 const MIN_ALTITUDE_SPAN_M = 30;
-const SCRUB_STEPS = { increment: 0.1, decrement: -0.1 };
-const SCRUB_ACTIONS = Object.keys(SCRUB_STEPS).map(name => ({ name }));
+const SCRUB_STEP = 0.1;
 
 function SampleFigures({ sample }) {
   const formatter = useFormatter();
@@ -78,30 +78,28 @@ export function ElevationCard({ trip, profile }) {
           ↑ {gainText} · ↓ {lossText}
         </Caption>
       </SpacedRow>
-      <LineChart
-        role="slider"
-        description={`Elevation profile: ${gainText} climbed, ${lossText} descended`}
-        accessibilityActions={SCRUB_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
+      <Adjustable
+        label={`Elevation profile: ${gainText} climbed, ${lossText} descended`}
+        valueText={formatDistance((scrubFraction ?? 0) * trip.distanceM).text}
+        onStep={direction =>
           setScrubFraction(
-            clamp(
-              (scrubFraction ?? 0) + SCRUB_STEPS[nativeEvent.actionName],
-              0,
-              1,
-            ),
+            clamp((scrubFraction ?? 0) + direction * SCRUB_STEP, 0, 1),
           )
         }
-        points={paddedProfile.map(convertToPoint)}
-        marker={scrubbedSample && convertToPoint(scrubbedSample)}
-        minYSpan={units.length.convertFromBase(MIN_ALTITUDE_SPAN_M)}
-        formatYLabel={value => `${formatNumber(value)} ${units.length.label}`}
-        xLabels={[
-          { fraction: 0, label: '0' },
-          { fraction: 0.5, label: formatDistance(trip.distanceM / 2).value },
-          { fraction: 1, label: formatDistance(trip.distanceM).text },
-        ]}
-        onScrub={setScrubFraction}
-      />
+      >
+        <LineChart
+          points={paddedProfile.map(convertToPoint)}
+          marker={scrubbedSample && convertToPoint(scrubbedSample)}
+          minYSpan={units.length.convertFromBase(MIN_ALTITUDE_SPAN_M)}
+          formatYLabel={value => `${formatNumber(value)} ${units.length.label}`}
+          xLabels={[
+            { fraction: 0, label: '0' },
+            { fraction: 0.5, label: formatDistance(trip.distanceM / 2).value },
+            { fraction: 1, label: formatDistance(trip.distanceM).text },
+          ]}
+          onScrub={setScrubFraction}
+        />
+      </Adjustable>
       {scrubbedSample ? (
         <SampleFigures sample={scrubbedSample} />
       ) : (

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SCREEN_PADDING } from '../../config/theme';
 import { useFormatter } from '../../hooks/useFormatter';
+import { hasNetRecovery } from '../../simulation/tripResult';
 import { describeClimate } from '../../utils/climateText';
 import { formatTimeSpan } from '../../utils/timeText';
 import { BatteryGauge } from '../charts/BatteryGauge';
@@ -36,7 +37,7 @@ export function TripResultHero({ trip, result }) {
               {result.insufficient && (
                 <Tag tone="error" label="Battery insufficient" />
               )}
-              {trip.energyWh < 0 && (
+              {hasNetRecovery(trip) && (
                 <Tag tone="success" label="net recovered" />
               )}
             </TagRow>

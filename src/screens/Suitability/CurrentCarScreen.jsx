@@ -6,10 +6,10 @@ import * as yup from 'yup';
 import { ActionButton } from '../../components/common/ActionButton';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Caption, Typography } from '../../components/common/Typography';
+import { FormBody } from '../../components/forms/FormBody';
 import { NumberField } from '../../components/forms/NumberField';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScreenBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { getCurrentCarRules } from '../../config/inputRules';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -63,7 +63,7 @@ export function CurrentCarScreen() {
         />
       }
     >
-      <ScrollBody>
+      <FormBody>
         <Typography color="onSurfaceVariant">
           Kilotrip compares a year of fuel with a year of charging, for driving
           like yours.
@@ -104,7 +104,7 @@ export function CurrentCarScreen() {
             onPress={() => saveCurrentCar(null)}
           />
         )}
-      </ScrollBody>
+      </FormBody>
       <UnsavedChangesGuard
         isDirty={formState.isDirty}
         exitAction={exitAction}

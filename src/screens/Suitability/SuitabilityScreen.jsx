@@ -22,7 +22,7 @@ import { SuitabilityRow } from '../../components/suitability/SuitabilityRow';
 import {
   describeWeather,
   PERIOD_LABELS,
-} from '../../components/suitability/suitabilityText';
+} from '../../components/suitability/suitabilityLabels';
 import { WeatherControl } from '../../components/trips/WeatherControl';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSuitability } from '../../hooks/useSuitability';

@@ -15,7 +15,7 @@ import { DailyLevelsCard } from '../../components/suitability/DailyLevelsCard';
 import {
   describeVerdict,
   describeWeather,
-} from '../../components/suitability/suitabilityText';
+} from '../../components/suitability/suitabilityLabels';
 import { YearlySavingsCard } from '../../components/suitability/YearlySavingsCard';
 import { UseVehicleButton } from '../../components/vehicles/UseVehicleButton';
 import { VehicleHero } from '../../components/vehicles/VehicleHero';

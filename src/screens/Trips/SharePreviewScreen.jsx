@@ -18,11 +18,12 @@ function SharePreview({ trip }) {
   const { colors } = useTheme();
   const { fileSharing } = useServices();
   const { status, value: card, retryTask } = useShareCard(trip);
-  const [hasShareFailed, setHasShareFailed] = useState(false);
+  const [shareStatus, setShareStatus] = useState('idle');
+  const hasShareFailed = shareStatus === 'failed';
   const hasRenderFailed = status === 'failed';
 
   async function shareImage() {
-    setHasShareFailed(false);
+    setShareStatus('sharing');
     try {
       await fileSharing.shareFile({
         fileName: `kilotrip-${getWallTime(trip.startedAt).format('YYYY-MM-DD-HHmm')}.png`,
@@ -30,8 +31,9 @@ function SharePreview({ trip }) {
         content: card.pngBase64,
         encoding: 'base64',
       });
+      setShareStatus('idle');
     } catch {
-      setHasShareFailed(true);
+      setShareStatus('failed');
     }
   }
 
@@ -42,6 +44,7 @@ function SharePreview({ trip }) {
       icon="share-variant"
       label={hasShareFailed ? 'Try again' : 'Share image'}
       disabled={!card}
+      isBusy={shareStatus === 'sharing'}
       onPress={shareImage}
     />
   );

@@ -7,11 +7,11 @@ import { ColumnPair } from '../../components/common/ColumnPair';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { IconAction } from '../../components/common/IconAction';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { FormBody } from '../../components/forms/FormBody';
 import { NumberField } from '../../components/forms/NumberField';
 import { TextField } from '../../components/forms/TextField';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScreenBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { BodyTypePicker } from '../../components/vehicles/BodyTypePicker';
 import { BODY_TYPES } from '../../config/bodyTypes';
@@ -57,8 +57,26 @@ export function VehicleEditorScreen({ route }) {
     setExitAction(StackActions.popToTop());
   }
 
+  // The rules are declared in the order of their fields.
+  function getNextKeyProps(name) {
+    const fieldNames = ['name', ...Object.keys(rules)];
+    const nextName = fieldNames[fieldNames.indexOf(name) + 1];
+    return (
+      nextName && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => form.setFocus(nextName),
+      }
+    );
+  }
+
   const renderField = name => (
-    <NumberField control={form.control} name={name} rule={rules[name]} />
+    <NumberField
+      control={form.control}
+      name={name}
+      rule={rules[name]}
+      {...getNextKeyProps(name)}
+    />
   );
 
   return (
@@ -78,9 +96,14 @@ export function VehicleEditorScreen({ route }) {
         <ActionButton label="Save" onPress={form.handleSubmit(saveVehicle)} />
       }
     >
-      <ScrollBody>
+      <FormBody>
         <BodyTypePicker value={bodyType} onChange={changeBodyType} />
-        <TextField control={form.control} name="name" label="Name" />
+        <TextField
+          control={form.control}
+          name="name"
+          label="Name"
+          {...getNextKeyProps('name')}
+        />
         <ColumnPair>
           {renderField('usableBatteryKwh')}
           {renderField('massKg')}
@@ -105,7 +128,7 @@ export function VehicleEditorScreen({ route }) {
           {renderField('drivetrainEff')}
           {renderField('regenEff')}
         </ColumnPair>
-      </ScrollBody>
+      </FormBody>
       {isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this vehicle?"
