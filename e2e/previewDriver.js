@@ -35,8 +35,9 @@ export function createPreviewDriver(page) {
     await page.mouse.up();
   }
 
-  function chooseFile(name, text) {
-    return phone
+  async function chooseFile(name, text) {
+    await pressButton('Choose file');
+    await phone
       .getByLabel('File to import')
       .setInputFiles(createFile(name, text));
   }

@@ -7,7 +7,7 @@ import {
   deleteTrip,
   listTripsInHistory,
   loadFinishedTrips,
-  purgeDeletedTrip,
+  purgeDeletedTrips,
 } from '../../src/store/tripThunks';
 import {
   countUnreadableTrips,
@@ -68,7 +68,7 @@ describe('a deleted trip', () => {
   });
 
   test('is purged without touching another trip', async () => {
-    await dispatch(purgeDeletedTrip(trip.id));
+    await dispatch(purgeDeletedTrips([trip.id]));
 
     expect(listTripKeys(runtime, trip.id)).toEqual([]);
     expect(getFinishedTrips(runtime)).toEqual([otherTrip]);
@@ -77,7 +77,7 @@ describe('a deleted trip', () => {
 
   test('is not purged after Undo', async () => {
     dispatch(listTripsInHistory([trip]));
-    await dispatch(purgeDeletedTrip(trip.id));
+    await dispatch(purgeDeletedTrips([trip.id]));
     await runtime.flushWrites();
 
     const relaunched = await relaunchRuntime(runtime);
@@ -86,7 +86,7 @@ describe('a deleted trip', () => {
   });
 
   test('is not purged when Undo comes while the purge lists the keys', async () => {
-    const pendingPurge = dispatch(purgeDeletedTrip(trip.id));
+    const pendingPurge = dispatch(purgeDeletedTrips([trip.id]));
     dispatch(listTripsInHistory([trip]));
     await pendingPurge;
 
@@ -104,7 +104,7 @@ describe('a deleted trip', () => {
     'is purged at the next launch when %s fail',
     async failure => {
       storage.failure.setValue(failure);
-      await dispatch(purgeDeletedTrip(trip.id));
+      await dispatch(purgeDeletedTrips([trip.id]));
 
       expect(listTripKeys(await relaunchRuntime(runtime), trip.id)).toEqual([]);
     },
@@ -180,7 +180,7 @@ describe('Delete all data', () => {
     const pendingDeletion = runtime.deleteStoredData();
     await flushPromises();
 
-    await dispatch(purgeDeletedTrip(trip.id));
+    await dispatch(purgeDeletedTrips([trip.id]));
     finishRead();
     await pendingDeletion;
     await runtime.flushWrites();

@@ -3,7 +3,7 @@ import { createMemoryBackend } from '../../dev/fakes/fakeKeyValueStorage';
 import {
   deleteTrip,
   listTripsInHistory,
-  purgeDeletedTrip,
+  purgeDeletedTrips,
 } from '../../src/store/tripThunks';
 import {
   countUnreadableTrips,
@@ -144,7 +144,7 @@ async function deletePlannedTrip(runtime, { deletedIndex, isUndone }) {
   if (isUndone) {
     await runStep(() => store.dispatch(listTripsInHistory([trip])));
   }
-  await runStep(() => store.dispatch(purgeDeletedTrip(trip.id)));
+  await runStep(() => store.dispatch(purgeDeletedTrips([trip.id])));
 }
 
 test('a kill between any two writes of recording, stopping and deleting loses no other trip', () =>
@@ -181,7 +181,7 @@ test('a kill between any two retried writes of a whole sequence loses no other t
           failure.setValue('writes');
           await recordTrip(runtime, durationS);
           store.dispatch(deleteTrip(deletedTrip.id));
-          await store.dispatch(purgeDeletedTrip(deletedTrip.id));
+          await store.dispatch(purgeDeletedTrips([deletedTrip.id]));
           failure.setValue('none');
           await runtime.flushWrites();
         });

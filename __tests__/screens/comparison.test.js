@@ -5,6 +5,7 @@ import {
   openTrip,
   pressButton,
 } from '../support/appDriver';
+import { TEST_CAR } from '../support/testCar';
 
 async function openComparison(trip, storageFailure = 'none') {
   const { services } = await launchApp({ trips: [trip] });
@@ -47,4 +48,11 @@ test('shows placeholders while it computes', async () => {
 test('explains points that cannot be read', async () => {
   await openComparison({}, 'reads');
   expect(screen.getByText("Couldn't replay this trip")).toBeOnTheScreen();
+});
+
+test("says so when the trip's vehicle has been edited since", async () => {
+  await openComparison({ vehicle: { ...TEST_CAR, massKg: 1500 } });
+  expect(
+    screen.getByText('Test car has changed since this trip.'),
+  ).toBeOnTheScreen();
 });

@@ -59,6 +59,16 @@ test('Undo brings a deleted trip back with its points', async () => {
   expect(screen.getByText('Where the energy went')).toBeOnTheScreen();
 });
 
+test('one Undo brings back two trips deleted in succession', async () => {
+  await openHistory([{ name: 'Trip A' }, { name: 'Trip B' }, {}]);
+  await runTripAction('Trip A', 'delete');
+  await runTripAction('Trip B', 'delete');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('in 3 trips')).toBeOnTheScreen();
+});
+
 test('removes the points of a deleted trip once Undo has expired', async () => {
   const { entries } = await openHistory([{}]);
   expect(countPointKeys(entries)).toBe(2);
@@ -120,4 +130,10 @@ test('the weekly summary goes back from an empty week to an earlier one', async 
   expect(screen.getByText('No trips in this week')).toBeOnTheScreen();
   await pressButton('Earlier week');
   expect(getFigure('Energy')).toBe('Last week 3.0 kWh; Week 52 0.0 kWh');
+});
+
+test('the weekly summary skips weeks without trips', async () => {
+  await openWeeklySummary([{ daysAgo: 364 }]);
+  await pressButton('Earlier week');
+  expect(screen.getByText(/week 2 of 2026/)).toBeOnTheScreen();
 });

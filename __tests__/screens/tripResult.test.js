@@ -25,6 +25,7 @@ async function openResult(trip, options) {
 
 test.each([
   ['net recovered', { durationS: 250, gradePct: -7 }],
+  ['Estimate at 20 °C, from 20%', { settings: { batteryStartPct: 20 } }],
   ['Battery insufficient', { settings: { batteryStartPct: 1 } }],
   [
     'Estimate at 8 °C, heating on',

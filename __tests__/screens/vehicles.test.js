@@ -40,7 +40,7 @@ test('a fresh install has no custom vehicles', async () => {
 
 test.each([
   ['citroen', /Citroën/],
-  [' vOLKS id4', /ID\.4/],
+  [' vW id4', /ID\.4/],
 ])('the search %j finds one vehicle', async (query, expectedPattern) => {
   await openVehicles();
   await fillField('Search 28 vehicles', query);

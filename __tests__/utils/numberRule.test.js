@@ -73,3 +73,8 @@ test('converts mpg to litres per 100 km', () => {
   const rule = getCurrentCarRules(us.units, 'USD').litresPer100Km;
   expect(createNumberSchema(rule, us).validateSync('30')).toBeCloseTo(7.84);
 });
+
+test.each(['1.799', '1,799'])('reads the fuel price %s as a decimal', text => {
+  const rule = getCurrentCarRules(metric.units, 'EUR').pricePerLitre;
+  expect(createNumberSchema(rule, metric).validateSync(text)).toBe(1.799);
+});

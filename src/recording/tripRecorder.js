@@ -10,7 +10,7 @@ import {
   refreshLocationPermission,
 } from '../store/slices/locationAccessSlice';
 import { selectSettings } from '../store/slices/settingsSlice';
-import { listTripsInHistory, purgeDeletedTrip } from '../store/tripThunks';
+import { listTripsInHistory, purgeDeletedTrips } from '../store/tripThunks';
 import { createTripDraft } from '../trips/tripRecord';
 import { createCommandSerializer } from './commandSerializer';
 import { createLiveTripPublisher } from './liveTripPublisher';
@@ -180,7 +180,7 @@ export function createTripRecorder({
       );
       tripRepository.markDeleted(trip.id);
       await closeTrip();
-      await dispatch(purgeDeletedTrip(trip.id));
+      await dispatch(purgeDeletedTrips([trip.id]));
     }
   });
 

@@ -37,7 +37,7 @@ export function buildShareCardContent(trip, formatter, canDrawText) {
         value: formatter.formatPercent(result.batteryPct).text,
       },
     ],
-    footnote: `Estimated from a real drive${result.insufficient ? ' · Battery insufficient' : ''}`,
+    footnote: `Estimated from a real drive${result.insufficient ? ` · Battery insufficient from ${formatter.formatPercent(trip.batteryStartPct).text}` : ''}`,
   };
 }
 

@@ -59,7 +59,7 @@ export function renameTrip(tripId, name) {
   };
 }
 
-/** Removes the trip from History. Follow it with `purgeDeletedTrip` once Undo has expired. */
+/** Removes the trip from History. Follow it with `purgeDeletedTrips` once Undo has expired. */
 export function deleteTrip(tripId) {
   return (dispatch, _, { tripRepository }) => {
     tripRepository.markDeleted(tripId);
@@ -73,5 +73,3 @@ export const purgeDeletedTrips = createAsyncThunk(
   (tripIds, { extra: { tripRepository } }) =>
     tripRepository.purgeTrips(tripIds),
 );
-
-export const purgeDeletedTrip = tripId => purgeDeletedTrips([tripId]);

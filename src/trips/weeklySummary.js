@@ -40,3 +40,15 @@ export function summarizeWeek(allTrips, weekStartKey) {
     worstTrip: otherTrips.pop(),
   };
 }
+
+/** The nearest earlier and later weeks that have a trip or hold today; undefined where none does. */
+export function findAdjacentWeekKeys(trips, weekStartKey, todayKey) {
+  const dayKeys = [...new Set([todayKey, ...trips.map(getTripDayKey)])].sort();
+  const nextWeekStartKey = getWeekStartKey(weekStartKey, 1);
+  const earlierDayKey = dayKeys.filter(dayKey => dayKey < weekStartKey).pop();
+  const laterDayKey = dayKeys.find(dayKey => dayKey >= nextWeekStartKey);
+  return {
+    earlierKey: earlierDayKey && getWeekStartKey(earlierDayKey),
+    laterKey: laterDayKey && getWeekStartKey(laterDayKey),
+  };
+}

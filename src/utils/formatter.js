@@ -110,7 +110,7 @@ export const getFormatter = weakMapMemoize((unitSystemName, locale) => {
       formatInUnit(powerW, KILOWATTS, decimalCount),
     formatCapacity: capacityKwh =>
       createQuantity(formatNumber(capacityKwh, 0, 1), 'kWh'),
-    formatPercent: (percent, decimalCount = 0) =>
+    formatPercent: (percent, decimalCount = Math.abs(percent) < 1 ? 1 : 0) =>
       createQuantity(
         formatNumber(percent, percent === 0 ? 0 : decimalCount),
         '%',

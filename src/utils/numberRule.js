@@ -8,6 +8,14 @@ import { parseDecimal } from './decimalParser';
 // Removes conversion noise: −22 °F must be exactly −30 °C.
 const removeFloatNoise = value => roundToDecimals(value, 9);
 
+/** Where thousands cannot occur but three decimals can, "1.799" and "1,799" are both decimals. */
+function chooseDecimalSeparator(text, { max, decimalCount }, { locale }) {
+  if (decimalCount >= 3 && max < 1000) {
+    return text.includes(',') ? ',' : '.';
+  }
+  return locale.decimalSeparator;
+}
+
 /** The text that an input shows for `baseValue`; empty for null. */
 export function formatInputText(baseValue, rule, { locale }) {
   if (baseValue === null) {
@@ -51,7 +59,10 @@ export function createNumberSchema(rule, formatter, initialValue = null) {
     if (text === initialText) {
       return initialValue;
     }
-    const value = parseDecimal(text, formatter.locale.decimalSeparator);
+    const value = parseDecimal(
+      text,
+      chooseDecimalSeparator(text, rule, formatter),
+    );
     return value === null
       ? null
       : removeFloatNoise(rule.unit.convertToBase(value));

@@ -1,3 +1,5 @@
+const ABBREVIATIONS = { Volkswagen: 'VW', 'United Kingdom': 'UK' };
+
 function normalizeText(text) {
   // NFD splits "ë" into "e" and a combining mark, which is then removed with the punctuation.
   return text
@@ -8,7 +10,8 @@ function normalizeText(text) {
 
 /** True when `text` has every word of `query`, ignoring case, accents and punctuation. */
 export function matchesQuery(text, query) {
-  const normalizedText = normalizeText(text);
+  const fullName = Object.keys(ABBREVIATIONS).find(name => text.includes(name));
+  const normalizedText = normalizeText(text + (ABBREVIATIONS[fullName] ?? ''));
   return query
     .split(/\s+/)
     .every(word => normalizedText.includes(normalizeText(word)));

@@ -9,6 +9,7 @@ import { Dialog, Portal, useTheme } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../config/theme';
+import { useAcceptsTouches } from '../../hooks/useAcceptsTouches';
 import { IconTile } from './Icon';
 import { Typography } from './Typography';
 
@@ -24,6 +25,7 @@ export function PromptDialog({
   children,
 }) {
   const theme = useTheme();
+  const acceptsTouches = useAcceptsTouches();
   const isFocused = useIsFocused();
   const width = Math.min(
     useSafeAreaFrame().width - 2 * SCREEN_PADDING,
@@ -45,7 +47,7 @@ export function PromptDialog({
         >
           <Dialog
             visible
-            dismissable={isDismissable}
+            dismissable={isDismissable && acceptsTouches}
 
             onDismiss={onDismiss}
             style={[styles.dialog, { width }]}

@@ -14,6 +14,8 @@ export function SearchField({ label, value, onChange }) {
       value={value}
       onChangeText={onChange}
       clearAccessibilityLabel="Clear search"
+      // Any `right` content hides the clear button, which is otherwise only transparent.
+      right={value ? undefined : () => null}
       style={styles.field}
       inputStyle={styles.input}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeClimate } from '../../utils/climateText';
+import { describeClimate } from '../../utils/conditionsText';
 import { TopBar } from '../layout/TopBar';
 
 /** Names the simulated vehicle and climate. `children` is a status tag. */

@@ -3,7 +3,7 @@ import {
   MIN_TRIP_DISTANCE_M,
   MIN_TRIP_DURATION_S,
 } from '../../simulation/motionTotals';
-import { describeClimate } from '../../utils/climateText';
+import { describeClimate } from '../../utils/conditionsText';
 import { ActionButton } from '../common/ActionButton';
 import { LevelBar } from '../common/LevelBar';
 import { PromptDialog } from '../common/PromptDialog';
@@ -17,7 +17,7 @@ function describeImport(
     trips.length > 0 &&
       `Simulated in ${trips[0].vehicleName} at ${describeClimate(trips[0].climate, formatter)}.`,
     duplicateCount > 0 &&
-      `Skipped ${formatCount(duplicateCount, 'trip')} already in History.`,
+      `Skipped ${formatCount(duplicateCount, 'trip')} already in History. To import a drive with another vehicle, delete its trip first.`,
     shortFragmentCount > 0 &&
       `Skipped ${formatCount(shortFragmentCount, 'fragment')} under ${formatLength(MIN_TRIP_DISTANCE_M).text} or ${MIN_TRIP_DURATION_S} seconds.`,
     skippedPointCount > 0 &&

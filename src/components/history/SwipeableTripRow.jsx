@@ -45,6 +45,7 @@ export const SwipeableTripRow = memo(function TripRow({
   trip,
   onOpen,
   onDelete,
+  onSwipe,
 }) {
   const { colors } = useTheme();
   const { formatClockTime } = useFormatter();
@@ -68,6 +69,7 @@ export const SwipeableTripRow = memo(function TripRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipe(swipeableRef.current)}
       containerStyle={styles.container}
       renderRightActions={() => <DeleteButton onPress={() => onDelete(trip)} />}
     >

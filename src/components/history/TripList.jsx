@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTodayKey } from '../../hooks/useTodayKey';
 import { useTripDeletion } from '../../hooks/useTripDeletion';
@@ -27,6 +27,14 @@ export function TripList({ trips, ...bodyProps }) {
     [trips],
   );
 
+  const swipedRowRef = useRef(null);
+  const closeOtherRow = useCallback(swipedRow => {
+    if (swipedRowRef.current !== swipedRow) {
+      swipedRowRef.current?.close();
+    }
+    swipedRowRef.current = swipedRow;
+  }, []);
+
   const openTrip = useCallback(
     trip => navigation.navigate('TripResult', { tripId: trip.id }),
     [navigation],
@@ -41,10 +49,11 @@ export function TripList({ trips, ...bodyProps }) {
         <SwipeableTripRow
           trip={row}
           onOpen={openTrip}
+          onSwipe={closeOtherRow}
           onDelete={deleteTripWithUndo}
         />
       ),
-    [deleteTripWithUndo, openTrip, todayKey],
+    [closeOtherRow, deleteTripWithUndo, openTrip, todayKey],
   );
 
   return (

@@ -8,6 +8,7 @@ import { Card } from '../common/Card';
 export function HeaderSurface({
   hasTopCircle = false,
   hasBottomCircle = false,
+  topInset = 0,
   style,
   children,
 }) {
@@ -22,7 +23,11 @@ export function HeaderSurface({
       style={[styles.surface, { backgroundColor: theme.colors.header }, style]}
     >
       <View style={styles.decoration}>
-        {hasTopCircle && <View style={[circleStyle, styles.topCircle]} />}
+        {hasTopCircle && (
+          <View
+            style={[circleStyle, styles.topCircle, { marginTop: topInset }]}
+          />
+        )}
         {hasBottomCircle && <View style={[circleStyle, styles.bottomCircle]} />}
       </View>
       <ThemeProvider theme={headerTheme}>{children}</ThemeProvider>
@@ -44,7 +49,7 @@ const styles = StyleSheet.create({
   surface: { overflow: 'hidden' },
   decoration: { position: 'absolute', inset: 0, overflow: 'hidden' },
   circle: { position: 'absolute', width: 200, height: 200, borderRadius: 100 },
-  topCircle: { top: -118, right: -44 },
+  topCircle: { top: -140, right: -44 },
   bottomCircle: { bottom: -125, left: -90 },
   card: { borderWidth: 1, borderRadius: 20, paddingVertical: 14 },
 });

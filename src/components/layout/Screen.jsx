@@ -9,6 +9,7 @@ import {
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../config/theme';
+import { useAcceptsTouches } from '../../hooks/useAcceptsTouches';
 import { HeaderSurface } from './HeaderSurface';
 import { TAB_CIRCLE_RISE, useTabBarHeight } from './tabBarMetrics';
 import { WriteFailureBanner } from './WriteFailureBanner';
@@ -43,6 +44,7 @@ export function Screen({
   children,
 }) {
   const { colors } = useTheme();
+  const acceptsTouches = useAcceptsTouches();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useTabBarHeight();
   const bottomInset = hasTabBar
@@ -64,7 +66,7 @@ export function Screen({
     >
       <View style={hasHero && { backgroundColor: colors.header }}>
         {hasHero ? (
-          <HeaderSurface hasTopCircle style={topBarStyle}>
+          <HeaderSurface hasTopCircle topInset={insets.top} style={topBarStyle}>
             {topBar}
           </HeaderSurface>
         ) : (
@@ -84,6 +86,9 @@ export function Screen({
         >
           {footer}
         </View>
+      )}
+      {!acceptsTouches && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}
     </KeyboardAvoidingView>
   );

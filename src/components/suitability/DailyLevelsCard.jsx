@@ -3,6 +3,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { findHardestDay } from '../../simulation/suitability';
 import { splitIntoBatches } from '../../utils/collections';
 import { BarChart } from '../charts/BarChart';
+import { computeAxisTicks } from '../charts/chartGeometry';
 import { LegendItem } from '../charts/LegendItem';
 import { Card } from '../common/Card';
 import { SpacedRow } from '../common/Row';
@@ -11,11 +12,9 @@ import { STATUS_COLORS } from './suitabilityLabels';
 
 const MAX_BAR_COUNT = 45;
 const MAX_LABEL_COUNT = 4;
-const LEVEL_TICKS_PCT = [0, 50, 100];
-const SHORTFALL_TICK_PCT = -50;
 
 export function DailyLevelsCard({
-  assessment: { days, tightDayCount, chargingStopDayCount },
+  assessment: { days, hardestDay, tightDayCount, chargingStopDayCount },
   reservePct,
 }) {
   const { formatPercent } = useFormatter();
@@ -26,7 +25,7 @@ export function DailyLevelsCard({
     label: index % labelStride === 0 && dayjs(day.dayKey).format('D MMM'),
     bars: [
       {
-        value: Math.max(day.lowestLevelPct, SHORTFALL_TICK_PCT),
+        value: day.lowestLevelPct,
         color: STATUS_COLORS[day.status],
       },
     ],
@@ -50,11 +49,7 @@ export function DailyLevelsCard({
       <BarChart
         description={`Lowest battery level by day: ${Object.values(legendLabels).join(', ')}`}
         groups={groups}
-        yTicks={
-          chargingStopDayCount > 0
-            ? [SHORTFALL_TICK_PCT, ...LEVEL_TICKS_PCT]
-            : LEVEL_TICKS_PCT
-        }
+        yTicks={computeAxisTicks([0, 100, hardestDay.lowestLevelPct], 100)}
         formatYLabel={value => formatPercent(value).text}
         threshold={reservePct}
       />

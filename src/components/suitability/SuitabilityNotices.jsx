@@ -12,7 +12,7 @@ export function SuitabilityNotices({ result }) {
         <NoticeBanner
           icon="ev-station"
           title="No vehicle covers every day."
-          message="Those that need the fewest charging stops come first."
+          message="Those that come closest are listed first."
         />
       )}
       {result.unreadableTripCount > 0 && (

@@ -1,4 +1,4 @@
-import { describeClimate } from '../../utils/climateText';
+import { describeClimate } from '../../utils/conditionsText';
 
 export const PERIOD_LABELS = {
   month: '30 days',

@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 import { SCREEN_PADDING } from '../../config/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasNetRecovery } from '../../simulation/tripResult';
-import { describeClimate } from '../../utils/climateText';
+import { describeConditions } from '../../utils/conditionsText';
 import { formatTimeSpan } from '../../utils/timeText';
 import { BatteryGauge } from '../charts/BatteryGauge';
 import { Card } from '../common/Card';
@@ -22,9 +22,7 @@ export function TripResultHero({ trip, result }) {
         <Row gap={4}>
           <FlexColumn gap={2}>
             <Typography variant="bodyStrong">{trip.vehicleName}</Typography>
-            <Caption>
-              Estimate at {describeClimate(trip.climate, formatter)}
-            </Caption>
+            <Caption>Estimate at {describeConditions(trip, formatter)}</Caption>
             <QuantityText
               variant="hero"
               quantity={formatter.formatEnergy(trip.energyWh)}

@@ -54,7 +54,12 @@ export function DriveScreen({ navigation }) {
         {!hasLocation && <LocationCard access={access} />}
         <ClimateSummary
           climate={conditions.climate}
-          onPress={() => navigation.navigate('SettingsTab')}
+          onPress={() =>
+            navigation.navigate('SettingsTab', {
+              screen: 'Settings',
+              params: { scrollResetKey: Date.now() },
+            })
+          }
         />
         <ColumnPair>
           <ShortcutCard

@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNextTripConditions } from '../../hooks/useNextTripConditions';
 import { useVehicleSelection } from '../../hooks/useVehicleSelection';
 import { buildSampleCommute } from '../../simulation/sampleCommute';
-import { describeClimate } from '../../utils/climateText';
+import { describeConditions } from '../../utils/conditionsText';
 
 /** The commute with its highway driven once. */
 const BASE_LENGTH_KM = 17;
@@ -44,7 +44,7 @@ export function SampleCommuteScreen() {
       topBar={
         <TopBar
           title="Sample commute"
-          subtitle={`Estimates at ${describeClimate(climate, formatter)}`}
+          subtitle={`Estimates at ${describeConditions({ climate, batteryStartPct }, formatter)}`}
         />
       }
     >

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionButton } from '../../components/common/ActionButton';
 import { ButtonRow } from '../../components/common/ButtonRow';
@@ -9,6 +10,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { GpxImportDialog } from '../../components/history/GpxImportDialog';
 import { HistoryHero } from '../../components/history/HistoryHero';
 import { HistoryLink } from '../../components/history/HistoryLink';
+import { ImportSetupDialog } from '../../components/history/ImportSetupDialog';
 import { TripList } from '../../components/history/TripList';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScreenBody';
@@ -124,10 +126,17 @@ export function HistoryScreen({ navigation }) {
       selectTripsLoadStatus(state) === 'ready' && selectTrips(state).length > 0,
   );
   const { importState, startImport, closeImport } = useGpxImport();
+  const [isSetupOpen, setIsSetupOpen] = useState(false);
   const Content = hasTrips ? HistoryWithTrips : HistoryWithoutTrips;
   return (
     <>
-      <Content navigation={navigation} onImport={startImport} />
+      <Content navigation={navigation} onImport={() => setIsSetupOpen(true)} />
+      {isSetupOpen && (
+        <ImportSetupDialog
+          onChooseFile={startImport}
+          onDismiss={() => setIsSetupOpen(false)}
+        />
+      )}
       {importState && (
         <GpxImportDialog importState={importState} onClose={closeImport} />
       )}

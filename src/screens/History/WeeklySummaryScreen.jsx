@@ -12,20 +12,21 @@ import { ScrollBody } from '../../components/layout/ScreenBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { useTodayKey } from '../../hooks/useTodayKey';
 import { selectTrips } from '../../store/slices/tripsSlice';
-import { getTripDayKey } from '../../trips/tripTime';
-import { getWeekStartKey, summarizeWeek } from '../../trips/weeklySummary';
+import {
+  findAdjacentWeekKeys,
+  getWeekStartKey,
+  summarizeWeek,
+} from '../../trips/weeklySummary';
 
-const WEEK_TITLES = { 0: 'This week', '-1': 'Last week' };
-
-function useWeek(trips, weekOffset) {
-  const todayKey = useTodayKey();
+function useWeek(trips, weekStartKey, todayKey) {
   return useMemo(() => {
-    const week = summarizeWeek(trips, getWeekStartKey(todayKey, weekOffset));
-    return {
-      ...week,
-      title: WEEK_TITLES[weekOffset] ?? `Week ${week.isoWeek}`,
+    const week = summarizeWeek(trips, weekStartKey);
+    const titles = {
+      [getWeekStartKey(todayKey)]: 'This week',
+      [getWeekStartKey(todayKey, -1)]: 'Last week',
     };
-  }, [todayKey, trips, weekOffset]);
+    return { ...week, title: titles[weekStartKey] ?? `Week ${week.isoWeek}` };
+  }, [todayKey, trips, weekStartKey]);
 }
 
 function formatWeekDates({ days, isoWeek, isoWeekYear }) {
@@ -37,11 +38,18 @@ function formatWeekDates({ days, isoWeek, isoWeekYear }) {
 
 export function WeeklySummaryScreen() {
   const trips = useSelector(selectTrips);
-  const [weekOffset, setWeekOffset] = useState(0);
-  const week = useWeek(trips, weekOffset);
-  const previousWeek = useWeek(trips, weekOffset - 1);
-  const hasEarlierTrips = trips.some(
-    trip => getTripDayKey(trip) < week.days[0].dayKey,
+  const todayKey = useTodayKey();
+  const [weekStartKey, setWeekStartKey] = useState(getWeekStartKey(todayKey));
+  const week = useWeek(trips, weekStartKey, todayKey);
+  const previousWeek = useWeek(
+    trips,
+    getWeekStartKey(weekStartKey, -1),
+    todayKey,
+  );
+  const { earlierKey, laterKey } = findAdjacentWeekKeys(
+    trips,
+    weekStartKey,
+    todayKey,
   );
 
   return (
@@ -51,8 +59,8 @@ export function WeeklySummaryScreen() {
           <IconAction
             icon="chevron-left"
             label="Earlier week"
-            disabled={!hasEarlierTrips}
-            onPress={() => setWeekOffset(weekOffset - 1)}
+            disabled={!earlierKey}
+            onPress={() => setWeekStartKey(earlierKey)}
           />
           <FlexColumn>
             <Typography role="heading" variant="bodyStrong" align="center">
@@ -63,8 +71,8 @@ export function WeeklySummaryScreen() {
           <IconAction
             icon="chevron-right"
             label="Later week"
-            disabled={weekOffset === 0}
-            onPress={() => setWeekOffset(weekOffset + 1)}
+            disabled={!laterKey}
+            onPress={() => setWeekStartKey(laterKey)}
           />
         </Row>
         <WeekChartCard week={week} previousWeek={previousWeek} />

@@ -13,7 +13,8 @@ import {
   settingsChanged,
 } from '../../store/slices/settingsSlice';
 
-export function SettingsScreen() {
+/** A new `scrollResetKey` param returns to the climate section at the top. */
+export function SettingsScreen({ route }) {
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
   const hasLiveTrip = useSelector(selectHasLiveTrip);
@@ -21,7 +22,7 @@ export function SettingsScreen() {
 
   return (
     <Screen hasTabBar topBar={<TitleBar title="Settings" />}>
-      <ScrollBody>
+      <ScrollBody key={route.params?.scrollResetKey}>
         {hasLiveTrip && (
           <NoticeBanner
             tone="primary"

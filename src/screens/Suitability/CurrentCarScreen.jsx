@@ -20,7 +20,7 @@ import {
   settingsChanged,
 } from '../../store/slices/settingsSlice';
 
-const FUEL_OPTIONS = { petrol: 'Petrol', diesel: 'Diesel' };
+const FUEL_OPTIONS = { petrol: 'Petrol (gasoline)', diesel: 'Diesel' };
 const EMPTY_CAR = {
   fuelType: 'petrol',
   litresPer100Km: null,
@@ -74,21 +74,17 @@ export function CurrentCarScreen() {
           value={fuelField.value}
           onChange={fuelField.onChange}
         />
-        <NumberField
-          control={control}
-          name="litresPer100Km"
-          rule={rules.litresPer100Km}
-        />
-        <NumberField
-          control={control}
-          name="pricePerLitre"
-          rule={rules.pricePerLitre}
-        />
-        <NumberField
-          control={control}
-          name="yearlyDistanceKm"
-          rule={rules.yearlyDistanceKm}
-        />
+        {Object.entries(rules).map(([name, rule]) => (
+          <NumberField
+            key={name}
+            control={control}
+            name={name}
+            rule={rule}
+            label={`${rule.label} (${rule.unit.label})`}
+            aria-label={rule.label}
+            right={null}
+          />
+        ))}
         <Caption>
           Charging costs {formatter.formatTariff(pricePerKwh, currency).text}{' '}
           per kWh, your price in Settings, and{' '}

@@ -1,6 +1,8 @@
 import { useCallback, useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyState } from '../../components/common/EmptyState';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScreenBody';
 import { TopBar } from '../../components/layout/TopBar';
@@ -12,8 +14,27 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useVehicleSelection } from '../../hooks/useVehicleSelection';
 import { CLIMATE_PRESETS } from '../../simulation/climateLoad';
+import { selectVehicleById } from '../../store/slices/customVehiclesSlice';
 import { buildStepsInSlices } from '../../trips/tripSteps';
-import { describeClimate } from '../../utils/climateText';
+import { describeConditions } from '../../utils/conditionsText';
+
+function EditedVehicleBanner({ trip }) {
+  const vehicle = useSelector(state =>
+    selectVehicleById(state, trip.vehicleId),
+  );
+  const isEdited =
+    Boolean(vehicle) && !shallowEqual(vehicle, trip.vehicleSnapshot);
+  return (
+    isEdited && (
+      <NoticeBanner
+        tone="primary"
+        icon="information-outline"
+        title={`${vehicle.name} has changed since this trip.`}
+        message="Its row uses the current figures."
+      />
+    )
+  );
+}
 
 function TripComparison({ trip, navigation }) {
   const formatter = useFormatter();
@@ -46,7 +67,7 @@ function TripComparison({ trip, navigation }) {
       topBar={
         <TopBar
           title="Compare"
-          subtitle={`${formatter.formatDistance(trip.distanceM).text} · estimates at ${describeClimate(climate, formatter)}`}
+          subtitle={`${formatter.formatDistance(trip.distanceM).text} · estimates at ${describeConditions({ ...trip, climate }, formatter)}`}
         />
       }
     >
@@ -71,6 +92,7 @@ function TripComparison({ trip, navigation }) {
           onSelect={handleSelect}
         >
           <WeatherControl value={weather} onChange={setWeather} />
+          <EditedVehicleBanner trip={trip} />
         </ComparisonList>
       )}
     </Screen>

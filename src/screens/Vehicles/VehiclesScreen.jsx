@@ -48,7 +48,11 @@ export function VehiclesScreen({ navigation }) {
   );
   const groups = groupVehicles(matches);
   const hasCustomVehicles = vehicles.some(({ kind }) => kind === 'custom');
-  const openEditor = () => navigation.navigate('VehicleEditor');
+
+  function openEditor() {
+    setQuery('');
+    navigation.navigate('VehicleEditor');
+  }
 
   return (
     <Screen

@@ -6,3 +6,11 @@ export function describeClimate({ outsideC, heating, ac }, formatter) {
     ? `${temperatureText}, ${activeSystems.join(' and ')} on`
     : temperatureText;
 }
+
+/** The climate, followed by the start level unless the battery starts full. */
+export function describeConditions({ climate, batteryStartPct }, formatter) {
+  const climateText = describeClimate(climate, formatter);
+  return batteryStartPct < 100
+    ? `${climateText}, from ${formatter.formatPercent(batteryStartPct).text}`
+    : climateText;
+}
