@@ -54,6 +54,8 @@ strong {
   display: flex;
   flex: none;
   overflow: clip;
+  /* Without its own surface, software rendering leaves the rounded corners unpainted. */
+  filter: opacity(1);
   user-select: none;
 }
 

@@ -97,6 +97,7 @@ export const TRIP_SCENARIOS = {
     await openHistory(app, 'onboarded');
     await app.captureScreen('history-empty');
     await app.pressButton('Import a GPX file');
+    await app.captureScreen('import-setup');
     await app.chooseFile('notes.txt', 'Shopping list');
     await app.captureScreen('import-failed');
     await app.pressButton('OK');
