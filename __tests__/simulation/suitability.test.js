@@ -4,6 +4,7 @@ import {
   convertRowsToFixes,
 } from '../../src/simulation/scriptedTrace';
 import {
+  assessDays,
   assessVehicle,
   rankAssessments,
 } from '../../src/simulation/suitability';
@@ -27,11 +28,12 @@ async function assessTestCar(tripDescriptions, options) {
       reportProgress: jest.fn(),
     },
   );
-  return assessVehicle(drivingDays, TEST_CAR, {
-    batteryStartPct: 100,
-    reservePct: 10,
-    ...options,
-  });
+  const parameters = [
+    drivingDays,
+    TEST_CAR,
+    { batteryStartPct: 100, reservePct: 10, ...options },
+  ];
+  return { ...assessVehicle(...parameters), days: assessDays(...parameters) };
 }
 
 const getStatuses = ({ days }) => days.map(day => day.status);

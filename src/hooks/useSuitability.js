@@ -44,6 +44,7 @@ export function useSuitability({ period, weather }) {
           weather,
           ...options,
           unreadableTripCount,
+          drivingDays,
           dayCount: drivingDays.length,
           assessments: rankAssessments(assessments),
         };

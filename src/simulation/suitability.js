@@ -89,6 +89,10 @@ function assessDay(
   };
 }
 
+export function assessDays(drivingDays, vehicle, options) {
+  return drivingDays.map(day => assessDay(day, vehicle, options));
+}
+
 export function findHardestDay(days) {
   return days.reduce(
     (hardest, day) => (day.usedPct > hardest.usedPct ? day : hardest),
@@ -105,15 +109,14 @@ function sumRecordedEnergyWh(day, vehicle) {
 }
 
 /**
- * Assesses one vehicle over `drivingDays` `[{ dayKey, distanceM, replayedTrips }]`.
+ * Summarizes one vehicle over `drivingDays` `[{ dayKey, distanceM, replayedTrips }]`.
  * `recordedEnergyWh` keeps the trips' own weather, whatever `climateOverride` is.
  */
 export function assessVehicle(drivingDays, vehicle, options) {
-  const days = drivingDays.map(day => assessDay(day, vehicle, options));
+  const days = assessDays(drivingDays, vehicle, options);
   const countDays = status => days.filter(day => day.status === status).length;
   return {
     vehicle,
-    days,
     hardestDay: findHardestDay(days),
     chargingStopDayCount: countDays('chargingStop'),
     tightDayCount: countDays('tight'),

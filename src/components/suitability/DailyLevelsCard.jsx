@@ -14,7 +14,8 @@ const MAX_BAR_COUNT = 45;
 const MAX_LABEL_COUNT = 4;
 
 export function DailyLevelsCard({
-  assessment: { days, hardestDay, tightDayCount, chargingStopDayCount },
+  days,
+  assessment: { hardestDay, tightDayCount, chargingStopDayCount },
   reservePct,
 }) {
   const { formatPercent } = useFormatter();

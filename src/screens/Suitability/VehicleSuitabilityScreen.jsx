@@ -22,6 +22,7 @@ import { VehicleHero } from '../../components/vehicles/VehicleHero';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSuitability } from '../../hooks/useSuitability';
 import { CLIMATE_PRESETS } from '../../simulation/climateLoad';
+import { assessDays } from '../../simulation/suitability';
 import { selectVehicleById } from '../../store/slices/customVehiclesSlice';
 
 function HardestDayCard({ day }) {
@@ -90,6 +91,7 @@ export function VehicleSuitabilityScreen({ route }) {
         {assessment?.hardestDay ? (
           <>
             <DailyLevelsCard
+              days={assessDays(result.drivingDays, vehicle, result)}
               assessment={assessment}
               reservePct={result.reservePct}
             />
