@@ -6,6 +6,14 @@ import { parseTrackCsv } from '../trackCsv';
 import { setControlValue } from './scenarios';
 import { useObservable } from './useObservable';
 
+const VALUE_LABELS = {
+  true: 'yes',
+  false: 'no',
+  requestable: 'not asked',
+  switchedOff: 'switched off',
+  slowReads: 'slow reads',
+};
+
 function ControlSelect({ control }) {
   const value = useObservable(control.observable);
   return (
@@ -16,7 +24,9 @@ function ControlSelect({ control }) {
         onChange={event => setControlValue(control, event.target.value)}
       >
         {control.values.map(String).map(option => (
-          <option key={option}>{option}</option>
+          <option key={option} value={option}>
+            {VALUE_LABELS[option] ?? option}
+          </option>
         ))}
       </select>
     </label>
