@@ -31,7 +31,7 @@ export const TRIP_SCENARIOS = {
     await app.pressButton('Delete');
     await app.captureScreen('result-delete');
     await app.pressButton('Delete trip');
-    await app.dragAcross(app.findFirstRow(/drive 0?7:55/), 0.8, 0.3);
+    await app.dragAcross(app.findFirstRow(/drive/), 0.8, 0.3);
     await app.captureScreen('history-swiped');
     await app.pressButton('Weekly summary');
     await app.captureScreen('weekly');
