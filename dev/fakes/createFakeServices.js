@@ -40,11 +40,6 @@ function createFakeSystemAppearance() {
   return { getTheme: getValue, applyTheme: setValue };
 }
 
-function createFakeHaptics() {
-  const { getValue, setValue } = createObservable(null);
-  return { getLastFeedback: getValue, triggerFeedback: setValue };
-}
-
 /** The argument of `createRuntime` for the preview and the tests. */
 export function createFakeServices({
   storageBackend,
@@ -65,7 +60,7 @@ export function createFakeServices({
     filePicker: createFakeFilePicker(),
     fileSharing: createFakeFileSharing(),
     gridIntensityProvider: createFakeGridIntensityProvider(),
-    haptics: createFakeHaptics(),
+    haptics: { triggerFeedback() {} },
     keyValueStorage: createFakeKeyValueStorage(storageBackend),
     locationPermission: createFakeLocationPermission({
       initialStatus: permission,

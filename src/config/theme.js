@@ -1,4 +1,5 @@
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { mapValues } from '../utils/collections';
 import { BRAND_COLORS, DARK_COLORS, LIGHT_COLORS } from './palette';
 
 export const SCREEN_PADDING = 20;
@@ -14,18 +15,14 @@ export const FONT_FAMILIES = {
   bold: 'Inter-Bold',
 };
 
-const paperFonts = Object.fromEntries(
-  Object.entries(MD3LightTheme.fonts).map(
-    ([variant, { fontWeight, ...font }]) => [
-      variant,
-      {
-        ...font,
-        letterSpacing: 0,
-        fontFamily:
-          fontWeight === '400' ? FONT_FAMILIES.regular : FONT_FAMILIES.semiBold,
-      },
-    ],
-  ),
+const paperFonts = mapValues(
+  MD3LightTheme.fonts,
+  ({ fontWeight, ...font }) => ({
+    ...font,
+    letterSpacing: 0,
+    fontFamily:
+      fontWeight === '400' ? FONT_FAMILIES.regular : FONT_FAMILIES.semiBold,
+  }),
 );
 
 function createTheme(baseTheme, colors, inverseColors) {

@@ -1,4 +1,5 @@
 import { SaxesParser } from 'saxes';
+import { hasPosition } from '../simulation/geodesy';
 import { parseGpxNumber, parseGpxTime } from './gpxValues';
 import { ImportError } from './ImportError';
 
@@ -10,12 +11,6 @@ const TRUNCATED_MESSAGE =
 function removePrefix(elementName) {
   const colonIndex = elementName.indexOf(':');
   return colonIndex === -1 ? elementName : elementName.slice(colonIndex + 1);
-}
-
-function hasPosition({ lat, lon }) {
-  return (
-    lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180
-  );
 }
 
 /**

@@ -4,6 +4,7 @@ import {
   StrokeCap,
   TileMode,
 } from '@shopify/react-native-skia';
+import { sumValues } from '../simulation/numeric';
 
 const MIN_TEXT_SCALE = 0.65;
 
@@ -34,9 +35,7 @@ function createGradientPaint(stops, { y, height }) {
 }
 
 function measureWidth(font, text) {
-  return font
-    .getGlyphWidths(font.getGlyphIDs(text))
-    .reduce((sum, width) => sum + width, 0);
+  return sumValues(font.getGlyphWidths(font.getGlyphIDs(text)), width => width);
 }
 
 /** Shrinks the font, then cuts the text with an ellipsis, until it fits `maxWidth`. */

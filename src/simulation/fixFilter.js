@@ -1,4 +1,4 @@
-import { computeDistanceM } from './geodesy';
+import { computeDistanceM, hasPosition } from './geodesy';
 import { roundToDecimals } from './numeric';
 
 const MAX_ACCURACY_M = 30;
@@ -18,8 +18,8 @@ export function computeIntervalS(fromPoint, toPoint) {
   return roundToDecimals(toPoint.t - fromPoint.t, 3);
 }
 
-function hasTimeAndPosition({ t, lat, lon }) {
-  return Number.isFinite(t) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+function hasTimeAndPosition(point) {
+  return Number.isFinite(point.t) && hasPosition(point);
 }
 
 /** Returns null (unknown) for a reading that is missing or beyond `limit`. */

@@ -2,6 +2,13 @@ const EARTH_RADIUS_M = 6371000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** False when `lat` or `lon` is null, NaN or out of range. */
+export function hasPosition({ lat, lon }) {
+  return (
+    lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180
+  );
+}
+
 /** Haversine distance between two `{ lat, lon }` positions. */
 export function computeDistanceM(from, to) {
   const halfLatSin = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

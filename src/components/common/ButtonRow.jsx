@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 export function ButtonRow({ children }) {
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        button => button && <View style={styles.cell}>{button}</View>,
-      )}
+      {Children.map(children, button => (
+        <View style={styles.cell}>{button}</View>
+      ))}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { PromptDialog } from './PromptDialog';
 
 /** Asks before a destructive action. */
 export function ConfirmDialog({
-  confirmLabel = 'Delete',
+  confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
   onDismiss,

@@ -13,7 +13,7 @@ export function LiveTripBanner({
 }) {
   const dispatch = useDispatch();
   const access = useSelector(selectLocationAccess);
-  const savedText = `Your ${useFormatter().formatDistance(totals.distanceM).text} are saved.`;
+  const { formatDistance } = useFormatter();
 
   if (access === 'switchedOff') {
     return (
@@ -37,7 +37,7 @@ export function LiveTripBanner({
             ? 'Precise location was turned off.'
             : 'Location permission was turned off.'
         }
-        message={`${savedText} Allow it to go on.`}
+        message={`Your ${formatDistance(totals.distanceM).text} are saved. Allow it to go on.`}
       />
     );
   }
